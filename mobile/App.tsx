@@ -1,0 +1,29 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmHost } from '@/components/ui/ConfirmHost';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { useStartup } from '@/hooks/useStartup';
+import { useTheme } from '@/hooks/useTheme';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { queryClient } from '@/services/cache';
+
+export function App(): ReactNode {
+  const ready = useStartup();
+  const { scheme, colors } = useTheme();
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <RootNavigator />
+          <ConfirmHost />
+          <ToastHost />
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,83 @@
+import { isActive, stages, type ApplicationSummary } from '@nahstelle/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { statusLooks } from '@/constants/statuses';
+import { useText } from '@/hooks/useText';
+import { themedStyles } from '@/hooks/useTheme';
+import { stageReached } from '@/utils/turn';
+
+/** Five segments, for a card. */
+export function StageBar({ application }: { application: ApplicationSummary }): ReactNode {
+  const styles = useStyles();
+  const reached = stageReached(application);
+  const filled = isActive(application.status) ? styles.passed : styles.ended;
+  return (
+    <Row gap={3} aria-hidden style={{ marginVertical: 2 }}>
+      {stages.map((stage, index) => (
+        <View key={stage} style={[styles.segment, index <= reached && filled]} />
+      ))}
+    </Row>
+  );
+}
+
+/** The way from submitted to hired, and how far this application has come. */
+export function Stages({ application }: { application: ApplicationSummary }): ReactNode {
+  const styles = useStyles();
+  const { t, words } = useText();
+  const reached = stageReached(application);
+  const filled = isActive(application.status) ? styles.passed : styles.ended;
+  const label = t('application.stage', {
+    stage: reached + 1,
+    of: stages.length,
+    status: words.status[application.status],
+  });
+  return (
+    <View accessible role="img" aria-label={label} style={styles.stages}>
+      {stages.map((stage, index) => (
+        <Column key={stage} gap={4} style={styles.stage}>
+          <Row gap={0} style={{ alignSelf: 'stretch' }}>
+            <View style={[styles.line, index <= reached && filled, index === 0 && styles.hidden]} />
+            <View style={[styles.dot, index <= reached && filled]}>
+              <Icon
+                name={index < reached ? 'checkmark' : statusLooks[index === reached ? application.status : stage].icon}
+                size={16}
+                color={index <= reached ? 'onAccent' : 'quiet'}
+              />
+            </View>
+            <View style={[styles.line, index < reached && filled, index === stages.length - 1 && styles.hidden]} />
+          </Row>
+          <Text
+            variant="meta"
+            centred
+            weight={index === reached ? 'bold' : 'regular'}
+            tone={index === reached ? 'text' : 'quiet'}
+            style={{ maxWidth: '100%' }}
+          >
+            {t(`application.stage_${stage}`)}
+          </Text>
+        </Column>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  segment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.hairline },
+  stages: { flexDirection: 'row', marginHorizontal: -8 },
+  stage: { flex: 1, alignItems: 'center' },
+  line: { flex: 1, height: 3, backgroundColor: colors.hairline },
+  hidden: { opacity: 0 },
+  dot: {
+    width: 30,
+    height: 30,
+    borderRadius: 15,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.quietTint,
+  },
+  passed: { backgroundColor: colors.accent },
+  ended: { backgroundColor: colors.quiet },
+}));

@@ -1,0 +1,98 @@
+import type { Message } from '@nahstelle/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { DocumentRow } from '@/components/documents/DocumentRow';
+import { EmptyState, Loading, StaleNotice } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { sizes } from '@/constants/theme';
+import { useThread } from '@/hooks/chat';
+import { useText } from '@/hooks/useText';
+import { themedStyles } from '@/hooks/useTheme';
+import { useUserId } from '@/stores/session';
+import { joined } from '@/utils/describe';
+import { daysSince } from '@/utils/format';
+
+const Bubble = memo(function Bubble({ message }: { message: Message }): ReactNode {
+  const styles = useStyles();
+  const { t, format } = useText();
+  const { text, document, sentAt, readAt } = message;
+  const mine = message.senderId === useUserId();
+  return (
+    <View testID="message" style={[styles.bubble, mine && styles.mine]}>
+      <Text variant="lead" selectable>
+        {text}
+      </Text>
+      {document && <DocumentRow document={document} />}
+      <Text variant="meta" tone="quiet" style={styles.time}>
+        {joined(
+          daysSince(sentAt) ? format.dateTime(sentAt) : format.time(sentAt),
+          mine && t(readAt ? 'chat.read' : 'chat.sent')
+        )}
+      </Text>
+    </View>
+  );
+});
+
+const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+const renderBubble = ({ item }: { item: Message }): ReactElement => <Bubble message={item} />;
+
+export function Thread({ conversationId }: { conversationId: string }): ReactNode {
+  const styles = useStyles();
+  const { t } = useText();
+  const thread = useThread(conversationId);
+  const oldestFirst = useMemo(() => thread.data && [...thread.data].reverse(), [thread.data]);
+  const list = useRef<FlashListRef<Message>>(null);
+  const newest = thread.data?.[0];
+  const ownNewestId = newest?.senderId === useUserId() ? newest?.id : undefined;
+  useEffect(() => {
+    if (ownNewestId) list.current?.scrollToEnd();
+  }, [ownNewestId]);
+
+  if (!oldestFirst?.length)
+    return (
+      <View style={styles.padded}>
+        {oldestFirst ? <EmptyState icon="chatbubbles-outline" text={t('chat.noMessages')} /> : <Loading of={thread} />}
+      </View>
+    );
+  return (
+    <>
+      {thread.error && (
+        <View style={styles.padded}>
+          <StaleNotice of={thread} />
+        </View>
+      )}
+      <FlashList
+        ref={list}
+        tabIndex={0}
+        role="log"
+        aria-label={t('chat.messages')}
+        data={oldestFirst}
+        keyExtractor={({ id }) => id}
+        renderItem={renderBubble}
+        maintainVisibleContentPosition={FOLLOW_THE_END}
+        onStartReached={thread.loadMore}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.padded}
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  padded: { paddingHorizontal: sizes.gutter },
+  bubble: {
+    alignSelf: 'flex-start',
+    maxWidth: '85%',
+    marginBottom: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    gap: 2,
+    borderRadius: 16,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  mine: { alignSelf: 'flex-end', backgroundColor: colors.accentTint },
+  time: { alignSelf: 'flex-end' },
+}));

@@ -1,0 +1,45 @@
+import type { ApplicationSummary } from '@nahstelle/contract';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { useApplicationAction } from '@/hooks/applications';
+import { useText } from '@/hooks/useText';
+import { showSuccess } from '@/services/toast';
+import { joined } from '@/utils/describe';
+import { RejectDialog } from './RejectDialog';
+
+export function BulkReject({ ticked, onDone }: { ticked: ApplicationSummary[]; onDone: () => void }): ReactNode {
+  const { t } = useText();
+  const reject = useApplicationAction('rejectApplications');
+  const [asking, setAsking] = useState(false);
+  const send = async (note: string | undefined): Promise<void> => {
+    const applications = ticked.map(({ id, status }) => ({ id, from: status }));
+    const { rejectedIds, skippedIds } = await reject.mutateAsync({ body: { applications, note } });
+    showSuccess(
+      joined(
+        t('review.rejected', { count: rejectedIds.length }),
+        skippedIds.length > 0 && t('review.skipped', { count: skippedIds.length })
+      )
+    );
+    onDone();
+  };
+  return (
+    <Row wrap>
+      <Button kind="outline" label={t('common.cancel')} onPress={onDone} />
+      <Button
+        grow
+        danger
+        disabled={!ticked.length}
+        label={t('review.rejectTicked', { count: ticked.length })}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <RejectDialog
+          whom={ticked.map(({ candidateName }) => candidateName).join(', ')}
+          send={send}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Row>
+  );
+}

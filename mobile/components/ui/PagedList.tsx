@@ -1,0 +1,74 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { sizes } from '@/constants/theme';
+import type { Paged } from '@/hooks/api';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { Column } from './Layout';
+import { Skeleton } from './Skeleton';
+import { Loading, StaleNotice } from './States';
+
+interface PagedListProps<T> {
+  list: Paged<T>;
+  /** Memoise it, and a change re-renders only the row that it concerns. */
+  Item: ComponentType<{ item: T }>;
+  empty?: ReactElement;
+  header?: ReactNode;
+  padding?: number;
+  /** The list returns to its top when this changes, as for a new search. */
+  scrollsUpOn?: string;
+  /** A bottom sheet's scroll view, where pulling down moves the sheet instead of refreshing. */
+  ScrollComponent?: FlashListProps<T>['renderScrollComponent'];
+}
+
+const keyOf = ({ id }: { id: string }): string => id;
+const NO_POSITION_KEEPING = { disabled: true };
+
+export function PagedList<T extends { id: string }>({
+  list,
+  Item,
+  empty,
+  header,
+  padding = sizes.gutter,
+  scrollsUpOn,
+  ScrollComponent,
+}: PagedListProps<T>): ReactNode {
+  const pull = usePullToRefresh(list.refetch);
+  const view = useRef<FlashListRef<T>>(null);
+  useEffect(() => view.current?.scrollToOffset({ offset: 0, animated: false }), [scrollsUpOn]);
+  const renderItem = useCallback(
+    ({ item }: { item: T }) => (
+      <View style={{ paddingBottom: 12 }}>
+        <Item item={item} />
+      </View>
+    ),
+    [Item]
+  );
+  const stale = list.error && list.data;
+  return (
+    <FlashList
+      ref={view}
+      data={list.data}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      renderScrollComponent={ScrollComponent}
+      maintainVisibleContentPosition={NO_POSITION_KEEPING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: padding, paddingBottom: 4 }}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      {...(!ScrollComponent && pull)}
+      ListHeaderComponent={
+        header || stale ? (
+          <Column style={{ paddingBottom: 12 }}>
+            <StaleNotice of={list} />
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={list.data ? empty : <Loading of={list} />}
+      ListFooterComponent={list.hasMore && !list.error ? <Skeleton cards={1} /> : null}
+    />
+  );
+}

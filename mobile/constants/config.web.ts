@@ -1,0 +1,2 @@
+export const serverUrl: string = window.location.origin;
+export const mapAvailable: boolean = true;

@@ -1,0 +1,58 @@
+import { fieldFaults } from '@nahstelle/contract';
+import {
+  get,
+  set,
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { ZodType } from 'zod';
+import { AppError, knownError, messageOf } from '@/services/errors';
+import { useText } from './useText';
+
+export type Form<Values extends FieldValues, Parsed = Values> = UseFormReturn<Values, unknown, Parsed> & {
+  /** Validates, then runs `send`. A refusal appears beside its field, or in `FormError`; what was typed stays. */
+  submit: (send: (parsed: Parsed) => unknown) => () => void;
+};
+
+/** A form whose rules are a schema of the contract, the same that the server applies. */
+export function useSchemaForm<Values extends FieldValues, Parsed>(
+  schema: ZodType<Parsed, Values>,
+  defaultValues: NoInfer<Values>
+): Form<Values, Parsed> {
+  const { locale } = useText();
+  const form = useForm<Values, unknown, Parsed>({
+    defaultValues: defaultValues as DefaultValues<Values>,
+    resolver: (values) => {
+      const result = schema.safeParse(values);
+      if (result.success) return { values: result.data, errors: {} };
+      const errors: FieldErrors<Values> = {};
+      for (const [path, message] of Object.entries(fieldFaults(result.error.issues, locale))) {
+        set(errors, path, { type: 'schema', message });
+      }
+      return { values: {}, errors };
+    },
+  });
+
+  const showRefusal = (error: unknown): void => {
+    const faults = Object.entries(error instanceof AppError ? error.fields : {});
+    const own = faults.filter(([path]) => get(form.getValues(), path) !== undefined);
+    for (const [path, message] of own) form.setError(path as Path<Values>, { message }, { shouldFocus: true });
+    form.setError('root', { message: own.length ? knownError('invalid_input').message : messageOf(error) });
+  };
+
+  const submit = (send: (parsed: Parsed) => unknown) => (): void => {
+    if (form.formState.isSubmitting) return;
+    void form.handleSubmit(async (parsed) => {
+      try {
+        await send(parsed);
+      } catch (error) {
+        showRefusal(error);
+      }
+    })();
+  };
+  return { ...form, submit };
+}

@@ -1,0 +1,82 @@
+import type { Phrases } from './phrase';
+
+export const common = {
+  back: ['Back', 'Zurück'],
+  next: ['Next', 'Weiter'],
+  close: ['Close', 'Schließen'],
+  cancel: ['Cancel', 'Abbrechen'],
+  save: ['Save', 'Speichern'],
+  saved: ['Saved', 'Gespeichert'],
+  edit: ['Edit', 'Bearbeiten'],
+  add: ['Add', 'Hinzufügen'],
+  delete: ['Delete', 'Löschen'],
+  accept: ['Accept', 'Annehmen'],
+  decline: ['Decline', 'Ablehnen'],
+  choose: ['Choose', 'Auswählen'],
+  any: ['Any', 'Egal'],
+  all: ['All', 'Alle'],
+  more: ['Show more', 'Mehr anzeigen'],
+  clear: ['Clear %{name}', '%{name} leeren'],
+  clearSearch: ['Clear search', 'Suche leeren'],
+  loading: ['Loading', 'Wird geladen'],
+  retry: ['Try again', 'Noch einmal versuchen'],
+  failed: ['That did not work. Please try again.', 'Das hat nicht geklappt. Bitte noch einmal versuchen.'],
+  offline: ['Offline – try again', 'Offline – bitte erneut versuchen'],
+  offlineSince: ['Offline. This is from %{time}.', 'Offline. Stand: %{time}'],
+  staleSince: ['Could not refresh. This is from %{time}.', 'Aktualisieren nicht möglich. Stand: %{time}'],
+  unsavedTitle: ['Discard changes?', 'Änderungen verwerfen?'],
+  unsavedMessage: ['What was entered here has not been saved.', 'Die Eingaben sind noch nicht gespeichert.'],
+  discard: ['Discard', 'Verwerfen'],
+  keepEditing: ['Keep editing', 'Weiter bearbeiten'],
+  sinceDays: [
+    { zero: 'since today', one: 'since yesterday', other: 'for %{count} days' },
+    { zero: 'seit heute', one: 'seit gestern', other: 'seit %{count} Tagen' },
+  ],
+} satisfies Phrases;
+
+export const nav = {
+  home: ['Home', 'Start'],
+  dashboard: ['Dashboard', 'Übersicht'],
+  map: ['Map', 'Karte'],
+  applications: ['Applications', 'Bewerbungen'],
+  chats: ['Chats', 'Chats'],
+  profile: ['Profile', 'Profil'],
+  talent: ['Talent', 'Talente'],
+  company: ['Company', 'Firma'],
+  unread: ['%{label}, %{count} unread', '%{label}, %{count} ungelesen'],
+  toHome: ['Go to Home', 'Zur Startseite'],
+  notFound: ['Not found', 'Nicht gefunden'],
+  wrongRoleTitle: ['Not available', 'Nicht verfügbar'],
+  wrongRole: ['This page belongs to another kind of account.', 'Diese Seite gehört zu einer anderen Art von Konto.'],
+} satisfies Phrases;
+
+export const home = {
+  hello: ['Hello, %{name}', 'Hallo, %{name}'],
+  inquiries: [
+    { one: '1 new inquiry', other: '%{count} new inquiries' },
+    { one: '1 neue Anfrage', other: '%{count} neue Anfragen' },
+  ],
+  answers: [
+    { one: '1 answer to an inquiry', other: '%{count} answers to inquiries' },
+    { one: '1 Antwort auf eine Anfrage', other: '%{count} Antworten auf Anfragen' },
+  ],
+  messages: [
+    { one: '1 unread message', other: '%{count} unread messages' },
+    { one: '1 ungelesene Nachricht', other: '%{count} ungelesene Nachrichten' },
+  ],
+  nextInterview: ['Your next interview', 'Dein nächstes Gespräch'],
+  news: ['Recent changes', 'Neuigkeiten'],
+  carryOn: ['Carry on', 'So geht es weiter'],
+  findPostings: ['Find postings', 'Stellen finden'],
+  findPostingsHint: ['On the map, near you', 'Auf der Karte, in deiner Nähe'],
+  completeProfile: ['Complete your profile', 'Profil vervollständigen'],
+  waiting: ['Waiting for you', 'Wartet auf Sie'],
+  nothingWaits: ['Nothing is waiting for you.', 'Im Moment wartet nichts auf Sie.'],
+  allApplications: ['All applications', 'Alle Bewerbungen'],
+  interviews: ['Upcoming interviews', 'Nächste Gespräche'],
+  postings: ['Your postings', 'Ihre Stellen'],
+  noPostings: [
+    'Publish your first posting. A title, a few sentences and an address are enough.',
+    'Veröffentlichen Sie Ihre erste Stelle. Titel, ein paar Sätze und die Adresse genügen.',
+  ],
+} satisfies Phrases;

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { InterviewCard } from '@/components/applications/InterviewCard';
+import { Unread } from '@/components/home/Unread';
+import { OwnPostingCard } from '@/components/postings/OwnPostingCard';
+import { PublishingBlocked } from '@/components/postings/PublishingBlocked';
+import { ApplicantCard } from '@/components/review/ApplicantCard';
+import { Button } from '@/components/ui/Button';
+import { Section, TwoColumns } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { ShortList } from '@/components/ui/ShortList';
+import { EmptyState, StaleNotice } from '@/components/ui/States';
+import { useApplicationCounts, useApplications, useInterviews } from '@/hooks/applications';
+import { useOwnPostings } from '@/hooks/postings';
+import { useText } from '@/hooks/useText';
+import { go } from '@/navigation/go';
+import { refresh } from '@/services/cache';
+
+const SHOWN = 5;
+
+export function DashboardScreen(): ReactNode {
+  const { t } = useText();
+  const waiting = useApplications({ waiting: true, limit: SHOWN });
+  const waitingCount = useApplicationCounts()?.waiting;
+  const interviews = useInterviews({ limit: SHOWN });
+  const postings = useOwnPostings({ limit: SHOWN });
+  const newPosting = (): void => go.to('NewPosting');
+  const first = postings.data?.length === 0;
+
+  const main = (
+    <Section
+      title={waitingCount ? `${t('home.waiting')} (${waitingCount})` : t('home.waiting')}
+      action={
+        <Button
+          kind="plain"
+          label={t('common.all')}
+          fullLabel={t('home.allApplications')}
+          onPress={() => go.tab('Applications')}
+        />
+      }
+    >
+      <ShortList list={waiting} Item={ApplicantCard} empty={t('home.nothingWaits')} />
+    </Section>
+  );
+  const side = (
+    <>
+      <Section title={t('home.interviews')}>
+        <ShortList list={interviews} Item={InterviewCard} empty={t('interview.none')} />
+      </Section>
+      <Section
+        title={t('home.postings')}
+        action={
+          <Button
+            kind="plain"
+            label={t('common.all')}
+            fullLabel={t('review.allPostings')}
+            onPress={() => go.to('OwnPostings')}
+          />
+        }
+      >
+        <ShortList list={postings} Item={OwnPostingCard} most={SHOWN} />
+      </Section>
+    </>
+  );
+  return (
+    <Screen
+      title={t('nav.dashboard')}
+      width="page"
+      onRefresh={() => refresh('application')}
+      actions={!first && <Button small icon="add" label={t('editor.new')} onPress={newPosting} />}
+    >
+      <StaleNotice of={waiting} />
+      <PublishingBlocked />
+      <Unread />
+      {first ? (
+        <EmptyState icon="megaphone-outline" text={t('home.noPostings')}>
+          <Button icon="add" label={t('editor.new')} onPress={newPosting} />
+        </EmptyState>
+      ) : (
+        <TwoColumns main={main} side={side} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { PostingCard } from '@/components/postings/PostingCard';
+import { Button } from '@/components/ui/Button';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/States';
+import { useSavedPostings } from '@/hooks/postings';
+import { useText } from '@/hooks/useText';
+import { go } from '@/navigation/go';
+
+export function SavedScreen(): ReactNode {
+  const { t } = useText();
+  const empty = (
+    <EmptyState icon="bookmark-outline" text={t('posting.noneSaved')}>
+      <Button label={t('home.findPostings')} onPress={() => go.tab('Map')} />
+    </EmptyState>
+  );
+  return (
+    <Screen title={t('posting.savedTitle')} holdsList>
+      <PagedList list={useSavedPostings()} Item={PostingCard} empty={empty} />
+    </Screen>
+  );
+}
