@@ -20,6 +20,7 @@ const faults = {
   month: ['Please enter month and year, such as 08/2024.', 'Bitte Monat und Jahr eingeben, etwa 08/2024.'],
   date: ['This is not a valid date.', 'Das ist kein gültiges Datum.'],
   ends_before_start: ['The end is before the start.', 'Das Ende liegt vor dem Beginn.'],
+  in_the_future: ['This is in the future.', 'Das liegt in der Zukunft.'],
   in_the_past: ['This is in the past.', 'Das liegt in der Vergangenheit.'],
   duplicate: ['This is listed twice.', 'Das steht doppelt in der Liste.'],
   postcode_digits: ['A postcode has five digits.', 'Eine Postleitzahl hat fünf Ziffern.'],
@@ -36,6 +37,8 @@ const faults = {
   common_password: ['This password is too easy to guess.', 'Dieses Passwort ist zu leicht zu erraten.'],
   email_taken: ['There is already an account with this address.', 'Mit dieser Adresse gibt es schon ein Konto.'],
   not_a_colleague: ['This person is not in the team.', 'Diese Person gehört nicht zum Team.'],
+  already_colleague: ['This person is already in the team.', 'Diese Person gehört schon zum Team.'],
+  unknown_posting: ['This is not one of the published postings.', 'Das ist keine der veröffentlichten Stellen.'],
   unknown_document: ['This document does not exist.', 'Dieses Dokument gibt es nicht.'],
 } as const satisfies Record<string, readonly [en: string, de: string]>;
 export type Fault = keyof typeof faults;

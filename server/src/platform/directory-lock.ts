@@ -1,0 +1,50 @@
+import { linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { OperatorError } from './errors';
+
+const heldHere = new Set<string>();
+const codeOf = (error: unknown): string | undefined => (error as NodeJS.ErrnoException).code;
+
+function isRunning(pid: number): boolean {
+  try {
+    return process.kill(pid, 0);
+  } catch (error) {
+    return codeOf(error) === 'EPERM';
+  }
+}
+
+/** A link appears whole or not at all, so no other process ever reads a lock without its process id. */
+function create(file: string): boolean {
+  const draft = `${file}.${process.pid}`;
+  writeFileSync(draft, String(process.pid));
+  try {
+    linkSync(draft, file);
+    return true;
+  } catch (error) {
+    if (codeOf(error) === 'EEXIST') return false;
+    throw error;
+  } finally {
+    rmSync(draft);
+  }
+}
+
+/** The embedded database has no lock of its own, and two processes on one folder lose commits. Returns the release. */
+export function lockDirectory(directory: string): () => void {
+  const file = join(directory, 'database.lock');
+  while (!create(file)) {
+    const pid = Number(readFileSync(file, 'utf8'));
+    // In a container, each start has the same process id.
+    if (pid === process.pid ? heldHere.has(file) : pid > 0 && isRunning(pid)) {
+      throw new OperatorError(
+        `The database in ${directory} is in use by process ${pid}. Stop that first, or set another DATA_DIR.\n` +
+          `If that process is not this program, delete ${file}.`
+      );
+    }
+    rmSync(file, { force: true });
+  }
+  heldHere.add(file);
+  return () => {
+    heldHere.delete(file);
+    rmSync(file, { force: true });
+  };
+}
