@@ -17,6 +17,7 @@ export const limits = {
   experienceYears: 60,
   documentBytes: 10 * 1024 * 1024,
   documents: 10,
+  savedPostings: 500,
   slots: 5,
   bulkReject: 100,
   pageDefault: 30,

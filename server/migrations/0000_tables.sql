@@ -100,8 +100,6 @@ CREATE TABLE "conversations" (
 	"inquiry_id" text COLLATE "C",
 	"posting_title" text,
 	"last_message_at" timestamp (3) with time zone NOT NULL,
-	"candidate_unread" integer DEFAULT 0 NOT NULL,
-	"recruiter_unread" integer DEFAULT 0 NOT NULL,
 	"ended" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "conversations_applicationId_unique" UNIQUE("application_id"),
 	CONSTRAINT "conversations_inquiryId_unique" UNIQUE("inquiry_id")
@@ -285,6 +283,10 @@ CREATE TABLE "profiles" (
 	"open_to_opportunities" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sample_data" (
+	"seeded_at" timestamp (3) with time zone PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "inquiries" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"recruiter_id" text COLLATE "C",
@@ -373,6 +375,7 @@ CREATE INDEX "tasks_candidate_id_done_index" ON "tasks" USING btree ("candidate_
 CREATE INDEX "conversations_candidate_id_last_message_at_id_index" ON "conversations" USING btree ("candidate_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_recruiter_id_last_message_at_id_index" ON "conversations" USING btree ("recruiter_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "messages_conversation_id_position_index" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
+CREATE INDEX "messages_unread" ON "messages" USING btree ("conversation_id") WHERE read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("sender_id","conversation_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_document" ON "messages" USING btree ("document_id") WHERE document_id is not null;--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint

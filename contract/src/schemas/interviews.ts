@@ -25,9 +25,15 @@ export const listedInterview = interview.extend({
 });
 export type ListedInterview = z.infer<typeof listedInterview>;
 
+const LONGEST_SLOT_MS = 24 * 60 * 60 * 1000;
+
 const slotInput = z
   .object({ start: instant, end: instant })
-  .refine(({ start, end }) => start < end, { ...fault('ends_before_start'), path: ['end'] });
+  .refine(({ start, end }) => start < end, { ...fault('ends_before_start'), path: ['end'] })
+  .refine(({ start, end }) => !(Date.parse(end) - Date.parse(start) > LONGEST_SLOT_MS), {
+    ...fault('slot_too_long'),
+    path: ['end'],
+  });
 
 export const interviewInput = z.object({
   slots: z

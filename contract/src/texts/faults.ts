@@ -21,6 +21,7 @@ const faults = {
   date: ['This is not a valid date.', 'Das ist kein gültiges Datum.'],
   ends_before_start: ['The end is before the start.', 'Das Ende liegt vor dem Beginn.'],
   in_the_future: ['This is in the future.', 'Das liegt in der Zukunft.'],
+  slot_too_long: ['An interview lasts at most 24 hours.', 'Ein Gespräch dauert höchstens 24 Stunden.'],
   in_the_past: ['This is in the past.', 'Das liegt in der Vergangenheit.'],
   duplicate: ['This is listed twice.', 'Das steht doppelt in der Liste.'],
   postcode_digits: ['A postcode has five digits.', 'Eine Postleitzahl hat fünf Ziffern.'],

@@ -26,6 +26,9 @@ import { instant, key } from '../platform/columns';
 import { postings } from '../postings/tables';
 import { users } from '../users/tables';
 
+/** A candidate has at most one active application to a posting. */
+export const isActive = sql`status not in ('rejected', 'withdrawn')`;
+
 export const applications = pgTable(
   'applications',
   {
@@ -63,9 +66,7 @@ export const applications = pgTable(
       columns: [t.companyId, t.recruiterId],
       foreignColumns: [recruiters.companyId, recruiters.userId],
     }),
-    uniqueIndex('applications_one_active')
-      .on(t.candidateId, t.postingId)
-      .where(sql`status not in ('rejected', 'withdrawn')`),
+    uniqueIndex('applications_one_active').on(t.candidateId, t.postingId).where(isActive),
     index().on(t.candidateId, t.createdAt, t.id),
     index().on(t.recruiterId, t.createdAt, t.id),
     index().on(t.companyId, t.createdAt, t.id),

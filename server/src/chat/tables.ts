@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigserial, boolean, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { bigserial, boolean, index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { applications } from '../applications/tables';
 import { companies } from '../companies/tables';
 import { documents } from '../documents/tables';
@@ -24,8 +24,6 @@ export const conversations = pgTable(
     inquiryId: key().unique(),
     postingTitle: text(),
     lastMessageAt: instant().notNull(),
-    candidateUnread: integer().notNull().default(0),
-    recruiterUnread: integer().notNull().default(0),
     ended: boolean().notNull().default(false),
   },
   (t) => [index().on(t.candidateId, t.lastMessageAt, t.id), index().on(t.recruiterId, t.lastMessageAt, t.id)]
@@ -51,6 +49,9 @@ export const messages = pgTable(
   },
   (t) => [
     index().on(t.conversationId, t.position),
+    index('messages_unread')
+      .on(t.conversationId)
+      .where(sql`read_at is null`),
     uniqueIndex('messages_once').on(t.senderId, t.conversationId, t.clientId),
     index('messages_document')
       .on(t.documentId)

@@ -59,17 +59,24 @@ export const noticeMail: MailKind = {
     if (!row || !wantsMail(row.user)) return undefined;
     const { notice, user, companyName } = row;
     const link = notice.applicationId ? appLinks.application(notice.applicationId) : appLinks.inquiries();
-    return noticeAsMail(context, user, toNotice(notice, companyName, user), link);
+    return { ...noticeAsMail(context, user, toNotice(notice, companyName, user), link), about: notice.candidateId };
   },
 };
 
 /** Stores a notice in the caller's transaction; after the commit it reaches the reader's app and mailbox. */
-export async function notify(tx: Context, userId: string | null, kind: NoticeKind, topic: Topic): Promise<void> {
+export async function notify(
+  tx: Context,
+  userId: string | null,
+  kind: NoticeKind,
+  topic: Topic,
+  quietly = false
+): Promise<void> {
   if (!userId) return;
   const { companyId, candidateId, candidateName, postingTitle, applicationId = null, inquiryId = null } = topic;
   const subject = { companyId, candidateId, candidateName, postingTitle, applicationId, inquiryId };
   const row = { ...subject, id: newId(), userId, kind, createdAt: tx.clock.now(), read: false };
   await tx.db.insert(notices).values(row);
+  if (quietly) return;
   const { user, companyName } = found(
     await tx.db
       .select({ user: users, companyName: companies.name })

@@ -11,12 +11,15 @@ export interface Mail {
   to: string;
   subject: string;
   paragraphs: string[];
+  /** The id of a user whom the text names. */
+  about?: string | null;
 }
 
 export type SendMail = (mail: Mail) => Promise<void>;
 
 const outboxFolder = ({ dataDir }: Settings): string => join(dataDir, 'outbox');
-const suffixFor = (address: string): string => `-${digest(address).slice(0, 10)}.eml`;
+/** Marks a file's name with a person, so that deleting their account finds it. */
+const mark = (addressOrId: string): string => `.${digest(addressOrId).slice(0, 8)}`;
 
 /** Sends through SMTP_URL or, without one, writes `.eml` files that sort by time. */
 export function mailSender(settings: Settings): SendMail {
@@ -40,15 +43,15 @@ export function mailSender(settings: Settings): SendMail {
     const file = join(outboxFolder(settings), `${systemClock.now().replace(/\D/g, '')}-${newId()}`);
     await mkdir(outboxFolder(settings), { recursive: true, mode: 0o700 });
     await writeFile(file, eml);
-    await rename(file, file + suffixFor(mail.to));
+    await rename(file, `${file}${mark(mail.to)}${mail.about ? mark(mail.about) : ''}.eml`);
   };
 }
 
-/** Deletes the `.eml` files addressed to someone. */
-export async function eraseMailTo(settings: Settings, address: string): Promise<void> {
+/** Deletes the `.eml` files to or about someone. */
+export async function eraseMailOf(settings: Settings, { id, email }: { id: string; email: string }): Promise<void> {
   const folder = outboxFolder(settings);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   for (const name of await readdir(folder)) {
-    if (name.endsWith(suffixFor(address))) await rm(join(folder, name), { force: true });
+    if (name.includes(mark(email)) || name.includes(mark(id))) await rm(join(folder, name), { force: true });
   }
 }

@@ -1,0 +1,30 @@
+import type { Badges } from '@nahstelle/contract';
+import { and, count, countDistinct, eq, sql } from 'drizzle-orm';
+import { includes, unreadBy } from '../chat/conversations';
+import { conversations, messages } from '../chat/tables';
+import { unreadOf } from '../notices/notices';
+import { notices } from '../notices/tables';
+import type { Actor } from '../platform/caller';
+import type { Context } from '../platform/context';
+import { found } from '../platform/errors';
+import { isPending } from '../talent/inquiries';
+import { inquiries } from '../talent/tables';
+
+export async function countBadges({ db }: Context, actor: Actor): Promise<Badges> {
+  const unreadMessages = db
+    .select({ count: count() })
+    .from(conversations)
+    .innerJoin(messages, unreadBy(actor.role))
+    .where(includes(actor));
+  const pendingInquiries = db.$count(inquiries, and(eq(inquiries.candidateId, actor.id), isPending));
+  return found(
+    await db
+      .select({
+        applications: countDistinct(notices.applicationId),
+        messages: sql`${unreadMessages}`.mapWith(Number),
+        inquiries: actor.role === 'candidate' ? pendingInquiries : countDistinct(notices.inquiryId),
+      })
+      .from(notices)
+      .where(unreadOf(actor.id))
+  );
+}
