@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
-import { expo, mobileDir, treeShaking } from './expo';
+import { expo, mobileDir } from './expo';
 import { root, unlessFresh } from './shell.js';
 
 const common = ['contract/src', 'package-lock.json', 'scripts/build.ts'];
@@ -42,7 +42,7 @@ async function precompress(folder: string): Promise<void> {
 
 async function buildWeb(): Promise<void> {
   console.error('Building the browser app…');
-  expo(['export', '--platform', 'web', '--output-dir', 'dist/web'], { env: treeShaking });
+  expo(['export', '--platform', 'web', '--output-dir', 'dist/web']);
   await precompress(join(mobileDir, 'dist/web'));
 }
 

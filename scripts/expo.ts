@@ -11,6 +11,3 @@ export function expo(
 ): void {
   node([expoCli, ...args], { cwd, env: { ...expoEnv, ...env } });
 }
-
-/** Leaves out the exports that nothing imports. */
-export const treeShaking = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };

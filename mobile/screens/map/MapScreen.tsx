@@ -1,10 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MapSheet } from '@/components/map/MapSheet';
 import { Results } from '@/components/map/Results';
 import { ResultsPane } from '@/components/map/ResultsPane';
-import { restingHeight, ResultsSheet } from '@/components/map/ResultsSheet';
 import { SearchBar } from '@/components/map/SearchBar';
 import { SearchMap } from '@/components/map/SearchMap';
+import { restingHeight } from '@/components/map/sheetParts';
 import { TypeChips } from '@/components/map/TypeChips';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -67,7 +68,7 @@ export function MapScreen(): ReactNode {
         {mapAvailable && height > 0 && (
           <View style={[StyleSheet.absoluteFill, listShown && { display: 'none' }]}>
             <SearchMap {...search} centre={where.centre} hasHome={where.hasHome} bottom={restingHeight(height)} />
-            <ResultsSheet {...search} mapHeight={height} action={toList} />
+            <MapSheet {...search} mapHeight={height} action={toList} />
           </View>
         )}
         {(listShown || !mapAvailable) && (

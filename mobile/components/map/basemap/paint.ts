@@ -18,15 +18,18 @@ interface Style {
   stroke?: keyof BaseMapColors;
   width?: number;
   fromZoom?: number;
+  toZoom?: number;
 }
 
-/** Bottom to top. Water has an outline so that a river narrower than a pixel still shows. */
+/** Bottom to top. Rivers and lakes are drawn only as far in as their rough outlines hold true. */
 const styles: Style[] = [
+  { layer: 'sea', fill: 'water' },
   { layer: 'land', fill: 'land' },
   { layer: 'towns', fill: 'town', fromZoom: 6 },
   { layer: 'municipalities', stroke: 'border', width: 0.6, fromZoom: 10 },
   { layer: 'districts', stroke: 'border', width: 1.1, fromZoom: 8 },
-  { layer: 'water', fill: 'water', stroke: 'water', width: 0.7 },
+  { layer: 'rivers', stroke: 'water', width: 2, fromZoom: 6, toZoom: 9 },
+  { layer: 'lakes', fill: 'water', toZoom: 12 },
   { layer: 'states', stroke: 'stateBorder', width: 1.1 },
 ];
 
@@ -56,6 +59,7 @@ function paintLabels(context: CanvasRenderingContext2D, cutout: Cutout, zoom: nu
   context.textAlign = 'center';
   context.textBaseline = 'middle';
   context.lineWidth = 3;
+  context.lineJoin = 'round';
   context.strokeStyle = colors.halo;
   context.fillStyle = colors.label;
   for (const [text, chunkX, chunkY, fromZoom, fontSize, isMinor] of cutout.labels) {
@@ -75,9 +79,9 @@ export function paintTile(
   zoom: number,
   colors: BaseMapColors
 ): void {
-  context.lineJoin = 'round';
-  for (const { layer, fill, stroke, width = 1, fromZoom = 0 } of styles) {
-    if (zoom < fromZoom) continue;
+  context.lineJoin = 'bevel';
+  for (const { layer, fill, stroke, width = 1, fromZoom = 0, toZoom = zoom } of styles) {
+    if (zoom < fromZoom || zoom > toZoom) continue;
     trace(context, cutout, layer);
     if (fill) {
       context.fillStyle = colors[fill];

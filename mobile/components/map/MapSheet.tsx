@@ -1,0 +1,1 @@
+export { ResultsSheet as MapSheet } from './ResultsSheet';
