@@ -44,3 +44,5 @@ export type Call<N extends RouteName> = {
 export function routePath({ path }: Route, params: Record<string, string> = {}): string {
   return API_BASE + path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
 }
+
+export const successStatus = (route: Route): number => route.status ?? (route.reply || route.download ? 200 : 204);

@@ -1,4 +1,4 @@
-import { API_BASE, routes, type Route, type RouteName } from '@nahstelle/contract';
+import { API_BASE, routes, successStatus, type Route, type RouteName } from '@nahstelle/contract';
 import contentDisposition from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { checkAccess, localeOf, type Authenticate, type Caller } from './caller';
@@ -13,8 +13,6 @@ declare module 'fastify' {
     caller?: Caller;
   }
 }
-
-export const successStatus = (route: Route): number => route.status ?? (route.reply || route.download ? 200 : 204);
 
 async function readRequest(route: Route, request: FastifyRequest): Promise<object> {
   const { caller } = request;

@@ -1,6 +1,5 @@
-import { API_BASE, APP_NAME, errorReply, routes, type Route } from '@nahstelle/contract';
+import { API_BASE, APP_NAME, errorReply, routes, successStatus, type Route } from '@nahstelle/contract';
 import * as z from 'zod';
-import { successStatus } from './http-routes';
 
 type Schema = z.core.JSONSchema.BaseSchema;
 

@@ -1,6 +1,5 @@
-import { routePath, routes, type Route, type RouteName } from '@nahstelle/contract';
-import { expect } from 'vitest';
-import { successStatus } from '../platform/http-routes';
+import assert from 'node:assert/strict';
+import { routePath, routes, successStatus, type Route, type RouteName } from '@nahstelle/contract';
 
 export interface Input {
   /** Short for `params: { id }`. */
@@ -47,7 +46,7 @@ export class Client {
   /** The reply of a call that must succeed. */
   async ok(name: RouteName, input?: Input): Promise<any> {
     const { status, body } = await this.call(name, input);
-    expect(status, `${name}: ${JSON.stringify(body?.error)}`).toBe(successStatus(routes[name]));
+    assert.equal(status, successStatus(routes[name]), `${name}: ${status} ${JSON.stringify(body?.error)}`);
     return body;
   }
 
@@ -60,7 +59,7 @@ export class Client {
   /** The field faults of a call that must be a 400. */
   async faults(name: RouteName, input?: Input): Promise<Record<string, string>> {
     const { status, body } = await this.call(name, input);
-    expect(status, name).toBe(400);
+    assert.equal(status, 400, `${name}: ${status}`);
     return body.error.fields;
   }
 

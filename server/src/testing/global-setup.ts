@@ -2,9 +2,10 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
-import { openDatabase, openEmbedded } from '../platform/database';
+import { openDatabase } from '../platform/database';
 import { migrate } from '../platform/migrate';
 import { createPostgresDatabase, onPostgres } from './postgres-databases';
+import { emptySnapshot } from './running';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -23,10 +24,7 @@ async function postgresTemplate(): Promise<string> {
 }
 
 async function snapshot(file: string): Promise<string> {
-  const database = await openEmbedded();
-  await database.transaction(migrate);
-  writeFileSync(file, Buffer.from(await (await database.pglite!.dumpDataDir('none')).arrayBuffer()));
-  await database.close();
+  writeFileSync(file, Buffer.from(await (await emptySnapshot()).arrayBuffer()));
   return file;
 }
 

@@ -1,0 +1,9 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const onPath = (process.env.PATH ?? '')
+  .split(delimiter)
+  .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
+
+/** CHROMIUM names the browser; else it is the one on PATH, else Playwright's own. */
+export const launchOptions = { executablePath: process.env.CHROMIUM ?? onPath.find(existsSync) };
