@@ -44,11 +44,14 @@ export interface Paged<T> {
   total: number | undefined;
   error: Error | null;
   isFetching: boolean;
+  isLoadingMore: boolean;
   dataUpdatedAt: number;
   hasMore: boolean;
   loadMore: () => void;
   refetch: () => Promise<unknown>;
 }
+
+const JOIN = { cancelRefetch: false };
 
 export function useApiList<N extends ListName>(
   name: N,
@@ -72,10 +75,14 @@ export function useApiList<N extends ListName>(
     total: pages?.[0]?.total,
     error: list.error,
     isFetching: list.isFetching,
+    isLoadingMore: list.isFetchingNextPage,
     dataUpdatedAt: list.dataUpdatedAt,
     hasMore: list.hasNextPage,
-    loadMore: () => {
-      if (list.hasNextPage && !list.isFetchingNextPage) void list.fetchNextPage();
+    loadMore: async () => {
+      if (!list.hasNextPage || list.isPlaceholderData) return;
+      // A refetch finishes first: cancelled, it would leave the earlier pages out of date.
+      if (list.isRefetching) await list.refetch(JOIN);
+      await list.fetchNextPage(JOIN);
     },
     refetch: list.refetch,
   };
@@ -115,6 +122,7 @@ export function listOf<T>(data: T[]): Paged<T> {
     total: data.length,
     error: null,
     isFetching: false,
+    isLoadingMore: false,
     dataUpdatedAt: 0,
     hasMore: false,
     loadMore: () => undefined,

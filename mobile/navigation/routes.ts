@@ -5,7 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParams = {
   Home: undefined;
   Map: undefined;
-  Applications: { postingId?: string } | undefined;
+  Applications: { postingId?: string; lane?: string } | undefined;
   Talent: undefined;
   Chats: undefined;
   Profile: undefined;

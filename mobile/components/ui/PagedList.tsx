@@ -15,6 +15,7 @@ interface PagedListProps<T> {
   empty?: ReactElement;
   header?: ReactNode;
   padding?: number;
+  columns?: number;
   /** The list returns to its top when this changes, as for a new search. */
   scrollsUpOn?: string;
   /** A bottom sheet's scroll view, where pulling down moves the sheet instead of refreshing. */
@@ -23,6 +24,9 @@ interface PagedListProps<T> {
 
 const keyOf = ({ id }: { id: string }): string => id;
 const NO_POSITION_KEEPING = { disabled: true };
+const GAP = 12;
+const inset = { paddingHorizontal: GAP / 2 };
+const cell = { ...inset, paddingBottom: GAP, flexGrow: 1 };
 
 export function PagedList<T extends { id: string }>({
   list,
@@ -30,6 +34,7 @@ export function PagedList<T extends { id: string }>({
   empty,
   header,
   padding = sizes.gutter,
+  columns = 1,
   scrollsUpOn,
   ScrollComponent,
 }: PagedListProps<T>): ReactNode {
@@ -38,7 +43,7 @@ export function PagedList<T extends { id: string }>({
   useEffect(() => view.current?.scrollToOffset({ offset: 0, animated: false }), [scrollsUpOn]);
   const renderItem = useCallback(
     ({ item }: { item: T }) => (
-      <View style={{ paddingBottom: 12 }}>
+      <View style={cell}>
         <Item item={item} />
       </View>
     ),
@@ -47,6 +52,8 @@ export function PagedList<T extends { id: string }>({
   const stale = list.error && list.data;
   return (
     <FlashList
+      key={columns}
+      numColumns={columns}
       ref={view}
       data={list.data}
       keyExtractor={keyOf}
@@ -55,19 +62,21 @@ export function PagedList<T extends { id: string }>({
       maintainVisibleContentPosition={NO_POSITION_KEEPING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: padding, paddingBottom: 4 }}
+      style={{ marginHorizontal: Math.min(0, padding - GAP / 2) }}
+      contentContainerStyle={{ paddingHorizontal: Math.max(0, padding - GAP / 2), paddingBottom: 4 }}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       {...(!ScrollComponent && pull)}
       ListHeaderComponent={
         header || stale ? (
-          <Column style={{ paddingBottom: 12 }}>
+          <Column style={cell}>
             <StaleNotice of={list} />
             {header}
           </Column>
         ) : null
       }
-      ListEmptyComponent={list.data ? empty : <Loading of={list} />}
+      ListEmptyComponent={<View style={inset}>{list.data ? empty : <Loading of={list} />}</View>}
+      ListFooterComponentStyle={inset}
       ListFooterComponent={list.hasMore && !list.error ? <Skeleton cards={1} /> : null}
     />
   );

@@ -24,7 +24,7 @@ export function ShortList<T extends { id: string }>({ list, Item, empty, most }:
       ))}
       {!list.data.length && empty ? <Text tone="quiet">{empty}</Text> : null}
       {list.hasMore && !most && (
-        <Button small kind="outline" label={t('common.more')} busy={list.isFetching} onPress={list.loadMore} />
+        <Button small kind="outline" label={t('common.more')} busy={list.isLoadingMore} onPress={list.loadMore} />
       )}
     </>
   );
