@@ -3,7 +3,7 @@ import contentDisposition from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { checkAccess, localeOf, type Authenticate, type Caller } from './caller';
 import type { Context } from './context';
-import { parseInput } from './errors';
+import { ApiError, parseInput } from './errors';
 import type { AllHandlers, Download } from './handlers';
 import { subscriberOf } from './network';
 import { readUpload } from './uploads';
@@ -16,6 +16,7 @@ declare module 'fastify' {
 
 async function readRequest(route: Route, request: FastifyRequest): Promise<object> {
   const { caller } = request;
+  if (route.body && request.isMultipart()) throw new ApiError('json_required');
   return {
     params: route.params && parseInput(route.params, request.params),
     query: route.query && parseInput(route.query, request.query),

@@ -17,7 +17,7 @@ export interface Mail {
 
 export type SendMail = (mail: Mail) => Promise<void>;
 
-const outboxFolder = ({ dataDir }: Settings): string => join(dataDir, 'outbox');
+export const outboxFolder = ({ dataDir }: Settings): string => join(dataDir, 'outbox');
 /** Marks a file's name with a person, so that deleting their account finds it. */
 const mark = (addressOrId: string): string => `.${digest(addressOrId).slice(0, 8)}`;
 

@@ -5,18 +5,19 @@ import { OperatorError } from './errors';
 import { httpUrl, isPrivateHost } from './network';
 
 const webUrl = z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' });
-const count = z.coerce.number().int().min(1).max(100_000);
+const whole = (min: number, max: number): z.ZodCoercedNumber =>
+  z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
 const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses or CIDR ranges');
 
 const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PORT: whole(0, 65535).default(4000),
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z
     .string()
     .regex(/^(memory$|postgres(ql)?:\/\/)/, 'must be "memory" or start with postgres://')
     .optional(),
-  DATABASE_CONNECTIONS: count.default(10),
+  DATABASE_CONNECTIONS: whole(2, 1000).default(10),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: email.optional(),
   OPERATOR_EMAIL: email.optional(),
@@ -38,9 +39,31 @@ const environment = z.object({
     .optional(),
   IMPRINT_URL: webUrl.optional(),
   PRIVACY_URL: webUrl.optional(),
-  SIGNUPS_PER_HOUR: count.default(300),
+  SIGNUPS_PER_HOUR: whole(1, 100_000).default(300),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
+
+/** For `--help`. Defaults are in brackets. */
+export const settingsHelp: Record<keyof typeof environment.shape, string> = {
+  HOST: 'Address to listen on [127.0.0.1]',
+  PORT: 'Port to listen on [4000]',
+  DATA_DIR: 'Folder for files and the embedded database [.data/serve; demo: .data/demo]',
+  DATABASE_URL: 'postgres://…, or "memory" to keep nothing [embedded, in DATA_DIR]',
+  DATABASE_CONNECTIONS: 'Connections to PostgreSQL for requests, in each process [10]',
+  PUBLIC_URL: 'Address that users open; a public one needs PostgreSQL and SMTP_URL',
+  TRUSTED_PROXIES: 'Addresses or ranges whose X-Forwarded-For counts [127.0.0.1,::1]',
+  SMTP_URL: 'smtps://user:password@host [mail is written to DATA_DIR/outbox]',
+  MAIL_FROM: "Sender of all mail [no-reply@ and PUBLIC_URL's host]",
+  OPERATOR_EMAIL: "Is told of new companies and reports [postmaster@ and PUBLIC_URL's host]",
+  IMPRINT_URL: 'Your imprint, linked in the app',
+  PRIVACY_URL: 'Your privacy notice, linked in the app',
+  MAP_TILE_URL: 'Your own tiles, as https://…/{z}/{x}/{y}.png [the bundled outline map]',
+  LETTER_SERVICE_URL: 'Base URL of your chat-completions server [the built-in composer]',
+  LETTER_SERVICE_MODEL: 'Model to ask it for [default]',
+  LETTER_SERVICE_KEY: 'Its bearer token',
+  SIGNUPS_PER_HOUR: 'New accounts from one network address [300]',
+  LOG_LEVEL: 'silent, error, warn, or info for each request [warn]',
+};
 
 export type Mode = 'demo' | 'serve';
 

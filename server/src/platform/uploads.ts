@@ -1,4 +1,6 @@
 import { unescape } from 'node:querystring';
+import { buffer } from 'node:stream/consumers';
+import type { MultipartFile } from '@fastify/multipart';
 import { filledText, limits } from '@nahstelle/contract';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
@@ -11,16 +13,25 @@ const ENVELOPE_BYTES = 16 * 1024;
 
 const named = z.object({ file: filledText(255) });
 
+/** Stops at the limit: by itself, the parser would read an upload of no declared length to its end. */
+function readBytes({ file }: MultipartFile): Promise<Buffer> {
+  const refuse = (): unknown => file.destroy(Object.assign(new Error(), { statusCode: 413 }));
+  if (file.truncated) refuse();
+  return buffer(file.once('limit', refuse));
+}
+
 async function readParts(request: FastifyRequest): Promise<{ fields: object; file?: UploadedFile }> {
   const fields = new Map<string, unknown>();
   let file: UploadedFile | undefined;
   try {
     for await (const part of request.parts()) {
       // Browsers percent-encode quotes in a file's name, and React Native all that is not ASCII.
-      if (part.type === 'file') file = { name: unescape(part.filename ?? ''), bytes: await part.toBuffer() };
+      if (part.type === 'file') file = { name: unescape(part.filename ?? ''), bytes: await readBytes(part) };
       else fields.set(part.fieldname, part.value);
     }
   } catch (error) {
+    // The rest is dropped as it comes, since many clients read no reply until they have sent everything.
+    request.raw.unpipe().resume();
     throw new ApiError((error as { statusCode?: number }).statusCode === 413 ? 'too_large' : 'invalid_input');
   }
   return { fields: Object.fromEntries(fields), file };
