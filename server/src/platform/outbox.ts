@@ -15,15 +15,17 @@ export interface MailKind {
   write(context: Context, recordId: string, userId: string | null): Promise<Mail | undefined>;
 }
 
-/** Queues a mail as part of the caller's transaction. */
+/** Queues a mail for each record, as part of the caller's transaction. */
 export async function queueMail(
   context: Context,
   kind: MailKind,
-  recordId: string,
+  recordIds: string | string[],
   { userId, delay = 0 }: { userId?: string; delay?: number } = {}
 ): Promise<void> {
   const dueAt = plus(context.clock.now(), delay);
-  await context.db.insert(outbox).values({ id: newId(), kind: kind.name, recordId, userId, dueAt });
+  const entries = [recordIds].flat().map((recordId) => ({ id: newId(), kind: kind.name, recordId, userId, dueAt }));
+  if (!entries.length) return;
+  await context.db.insert(outbox).values(entries);
   if (!delay) await afterCommit(context, ({ wakeMailer }) => wakeMailer());
 }
 
