@@ -1,5 +1,5 @@
 import type { Marker, PostingSummary, Reply, SearchHint, SearchParams, Sent } from '@nahstelle/contract';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useSearchStore, type Centre } from '@/stores/search';
 import { snapOutwards, type Bounds } from '@/utils/bounds';
 import { searchParams } from '@/utils/filters';
@@ -55,5 +55,9 @@ export function useMarkers(
   const grouped = whole.data !== undefined && !whole.data.every(isSite);
   const bbox = grouped && viewport ? snapOutwards(viewport).join(',') : undefined;
   const visible = useApiQuery('getMarkers', { query: { ...query, bbox } }, options);
-  return visible.data ?? whole.data ?? NO_MARKERS;
+  // Offline, the last markers stay, like the last results.
+  const [shown, setShown] = useState(NO_MARKERS);
+  const markers = visible.data ?? whole.data ?? shown;
+  if (markers !== shown) setShown(markers);
+  return markers;
 }

@@ -1,7 +1,6 @@
 import type { Geo, Marker } from '@nahstelle/contract';
 import L from 'leaflet';
 import {
-  memo,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -51,13 +50,14 @@ function Pin({
 
   useLayoutEffect(() => {
     pin.setLatLng([lat, lng]).setZIndexOffset(look.highlighted ? 1000 : 0);
-    pin.getElement()?.setAttribute('aria-label', look.label);
+    for (const name of ['aria-label', 'title']) pin.getElement()?.setAttribute(name, look.label);
   }, [pin, lat, lng, look.highlighted, look.label]);
 
   return createPortal(<MarkerFace look={look} />, face);
 }
 
-export const MapCanvas = memo(function MapCanvas({
+// Not memoised: in React 19.2, an effect event inside `memo` keeps its first render's values.
+export function MapCanvas({
   markers,
   circle,
   focus,
@@ -80,21 +80,25 @@ export const MapCanvas = memo(function MapCanvas({
       keydown: ({ originalEvent }) => (panned = originalEvent.key.startsWith('Arrow')),
       moveend: () => {
         setView({ bounds: toBounds(map.getBounds().pad(0.2)), zoom: map.getZoom() });
-        onViewportChange(toBounds(map.getBounds()), panned);
+        const { x, y } = map.getSize();
+        const corners = [L.point(0, covered.top), L.point(x, y - covered.bottom)];
+        onViewportChange(toBounds(L.latLngBounds(corners.map((corner) => map.containerPointToLatLng(corner)))), panned);
         panned = false;
       },
     };
     map.on(handlers);
     return () => void map.off(handlers);
-  }, [map, onViewportChange, onBackgroundPress]);
+  }, [map, covered, onViewportChange, onBackgroundPress]);
 
-  const show = useEffectEvent(() =>
-    map?.fitBounds(toLatLngBounds(focus), {
-      paddingTopLeft: [8, covered.top + 8],
-      paddingBottomRight: [8, covered.bottom + 8],
-    })
-  );
-  useEffect(() => void show(), [map, focus]);
+  const show = useEffectEvent(() => {
+    const { top, bottom } = covered;
+    if (Array.isArray(focus)) {
+      map?.fitBounds(toLatLngBounds(focus), { paddingTopLeft: [8, top + 8], paddingBottomRight: [8, bottom + 8] });
+    } else {
+      map?.panTo(map.unproject(map.project(focus).add([0, (bottom - top) / 2])));
+    }
+  });
+  useEffect(() => show(), [map, focus]);
 
   useEffect(() => {
     if (!map || !circle) return;
@@ -103,7 +107,7 @@ export const MapCanvas = memo(function MapCanvas({
         radius: circle.radiusKm * 1000,
         color: colors.mark,
         weight: 2,
-        fillOpacity: 0.05,
+        fillOpacity: 0.04,
         interactive: false,
         className: 'search-radius',
       }),
@@ -155,4 +159,4 @@ export const MapCanvas = memo(function MapCanvas({
       {pins}
     </>
   );
-});
+}

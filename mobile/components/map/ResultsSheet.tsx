@@ -4,7 +4,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import { clearMapFocus, useHasSelection } from '@/stores/mapFocus';
 import { ResultsPane } from './ResultsPane';
 import { raisedHeight, restingHeight, SheetBackground, SheetHandle } from './sheetParts';
@@ -22,10 +21,6 @@ export function ResultsSheet({ mapHeight, ...results }: ResultsSheetProps): Reac
   const selecting = useHasSelection();
   const [firstIndex] = useState(Number(selecting));
   const snapPoints = useMemo(() => [restingHeight(mapHeight), raisedHeight(mapHeight), mapHeight - 8], [mapHeight]);
-
-  // Given its container's height, the sheet does not measure it, and so stays put while another screen hides the map.
-  const container = useSharedValue({ height: mapHeight, offset: { top: 0, bottom: 0, left: 0, right: 0 } });
-  useEffect(() => container.set((layout) => ({ ...layout, height: mapHeight })), [container, mapHeight]);
 
   useEffect(() => sheet.current?.snapToIndex(Number(selecting)), [selecting]);
 
@@ -46,7 +41,6 @@ export function ResultsSheet({ mapHeight, ...results }: ResultsSheetProps): Reac
         ref={sheet}
         index={firstIndex}
         snapPoints={snapPoints}
-        containerLayoutState={container}
         enableDynamicSizing={false}
         animateOnMount={false}
         accessible={false}

@@ -1,16 +1,8 @@
+import type { mapPalettes } from '@/constants/theme';
 import { labelWidth, TILE_PIXELS, type LayerName } from './chunks';
 import type { Cutout } from './load';
 
-export interface BaseMapColors {
-  outside: string;
-  land: string;
-  town: string;
-  water: string;
-  border: string;
-  stateBorder: string;
-  label: string;
-  halo: string;
-}
+export type BaseMapColors = typeof mapPalettes.light;
 
 interface Style {
   layer: LayerName;
@@ -28,12 +20,15 @@ const styles: Style[] = [
   { layer: 'towns', fill: 'town', fromZoom: 6 },
   { layer: 'municipalities', stroke: 'border', width: 0.6, fromZoom: 10 },
   { layer: 'districts', stroke: 'border', width: 1.1, fromZoom: 8 },
-  { layer: 'rivers', stroke: 'water', width: 2, fromZoom: 6, toZoom: 9 },
+  { layer: 'rivers', stroke: 'water', width: 2, fromZoom: 6, toZoom: 9.75 },
   { layer: 'lakes', fill: 'water', toZoom: 12 },
   { layer: 'states', stroke: 'stateBorder', width: 1.1 },
 ];
 
 export const labelFont = (size: number): string => `${size}px Manrope-Medium, sans-serif`;
+
+/** How much larger than its nominal size a tile shows. */
+export const stretchAt = (zoom: number): number => 2 ** (zoom - Math.round(zoom));
 
 function trace(context: CanvasRenderingContext2D, { shapes, left, top, size }: Cutout, layer: LayerName): void {
   const scale = TILE_PIXELS / size;
@@ -61,13 +56,13 @@ function paintLabels(context: CanvasRenderingContext2D, cutout: Cutout, zoom: nu
   context.lineWidth = 3;
   context.lineJoin = 'round';
   context.strokeStyle = colors.halo;
-  context.fillStyle = colors.label;
-  for (const [text, chunkX, chunkY, fromZoom, fontSize, isMinor] of cutout.labels) {
+  for (const [text, chunkX, chunkY, fromZoom, size, isMinor] of cutout.labels) {
+    const fontSize = size / stretchAt(zoom);
     const [x, y] = [(chunkX - cutout.left) * scale, (chunkY - cutout.top) * scale];
     const width = labelWidth(text, fontSize);
     if (zoom < fromZoom || Math.abs(x - middle) > middle + width || Math.abs(y - middle) > middle + fontSize) continue;
     context.font = labelFont(fontSize);
-    context.globalAlpha = isMinor ? 0.85 : 1;
+    context.fillStyle = isMinor ? colors.minorLabel : colors.label;
     context.strokeText(text, x, y, width);
     context.fillText(text, x, y, width);
   }
