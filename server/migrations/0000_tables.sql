@@ -26,6 +26,7 @@ CREATE TABLE "applications" (
 	"document_ids" jsonb NOT NULL,
 	"status" text NOT NULL,
 	"offer" jsonb,
+	"last_profile" jsonb,
 	"step" text NOT NULL,
 	"turn" text NOT NULL,
 	"turn_since" timestamp (3) with time zone NOT NULL,

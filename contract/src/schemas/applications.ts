@@ -50,6 +50,7 @@ export const applicationSummary = z.object({
   id: z.string(),
   postingId: z.string(),
   postingTitle: z.string().describe('As it was when the application was sent'),
+  place: z.string().describe("The town of the posting's site"),
   candidateId: z.string().nullable().describe('Null once the account is deleted'),
   candidateName: z.string().nullable(),
   recruiterId: z.string().nullable(),
@@ -111,12 +112,12 @@ export const applicationFilters = z.object({
   postingId: field.id.optional(),
   companyId: field.id.optional(),
   q: field.text(limits.query).optional().describe("Words in the candidate's name or the posting's title"),
+  waiting: field.flag.optional().describe("Only those where it is the caller's turn, longest first; else newest first"),
 });
 
 export const applicationsQuery = applicationFilters.extend({
   ...field.pageQuery.shape,
   status: field.commaList(status).optional(),
-  waiting: field.flag.optional().describe("Only those where it is the caller's turn, longest first; else newest first"),
 });
 
 export const applicationCounts = z.object({ byStatus: z.record(status, z.number()), waiting: z.number() });

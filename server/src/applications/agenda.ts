@@ -10,7 +10,7 @@ import type { Download } from '../platform/handlers';
 import { byTime, mapPage, toPage, type PageQuery } from '../platform/paging';
 import { postings } from '../postings/tables';
 import { stillOpen, visibleTo } from './access';
-import { chosenSlot } from './interviews';
+import { chosenSlot } from './change';
 import { applications, interviews } from './tables';
 
 const startsAt = sql`coalesce(${interviews.chosenStart}, (${interviews.slots} -> 0 ->> 'start')::timestamptz)`;

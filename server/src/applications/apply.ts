@@ -10,6 +10,7 @@ import { rates } from '../platform/rates';
 import { postings } from '../postings/tables';
 import { fullName, profileOf } from '../profiles/profiles';
 import { Change } from './change';
+import { save } from './store';
 import { applications, isActive } from './tables';
 
 /** Returns the application's id. */
@@ -48,9 +49,9 @@ export function apply(context: Context, candidate: Actor, input: Received<'apply
     if (missingToApply(profile, await hasResume(tx, candidate.id)).length) throw new ApiError('profile_incomplete');
     await markSent(tx, candidate.id, documentIds, 'documentIds');
     await spend(tx, rates.applications, candidate.id);
-    await change.record({ kind: 'status', status: 'submitted' });
-    await change.tell('recruiter', 'submitted');
-    await change.save();
+    change.record({ kind: 'status', status: 'submitted' });
+    change.tell('recruiter', 'submitted');
+    await save(tx, [change]);
     return change.application.id;
   });
 }

@@ -1,144 +1,103 @@
-import { nextStep, turnOfStep } from '@nahstelle/contract';
-import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
-import { adminIdsOf } from '../companies/team';
-import { notify } from '../notices/notices';
+import { nextStep, turnOfStep, type Slot } from '@nahstelle/contract';
+import type { NewNotice } from '../notices/notices';
 import type { NoticeKind } from '../notices/texts';
 import type { Actor } from '../platform/caller';
 import { endOfDay, type Instant } from '../platform/clock';
-import { announce, transact, type Context } from '../platform/context';
-import { found } from '../platform/errors';
+import type { Context } from '../platform/context';
 import { newId } from '../platform/ids';
-import { oneVisibleTo } from './access';
-import { applications, events, interviews, tasks, type ApplicationRow, type InterviewRow } from './tables';
+import type { ApplicationRow, events, InterviewRow, TaskRow } from './tables';
 
-type NewEvent = Omit<typeof events.$inferInsert, 'id' | 'position' | 'applicationId' | 'at' | 'byUserId'>;
+type NewEvent = typeof events.$inferInsert;
+
+export const chosenSlot = ({ slots, chosenStart }: InterviewRow): Slot | undefined =>
+  slots.find(({ start }) => start === chosenStart);
 
 /**
- * One application, locked for one transaction. Everything that changes an application goes through here, so its row,
- * timeline, tasks, interviews and notices are written together and one after another.
+ * One locked application, changed in memory. `changeAll` then writes its row, timeline, tasks, interviews and notices
+ * together.
  */
 export class Change {
-  private edits: Partial<ApplicationRow> = {};
+  readonly edits: Partial<ApplicationRow> = {};
+  readonly events: NewEvent[] = [];
+  readonly notices: NewNotice[] = [];
+  /** The tasks and interviews that are new or edited. */
+  readonly touched = new Set<TaskRow | InterviewRow>();
+  readonly now: Instant;
 
   constructor(
     readonly tx: Context,
-    private readonly stored: ApplicationRow,
-    /** Null when time passing is the cause. */
-    readonly actor: Actor | null
-  ) {}
-
-  get application(): ApplicationRow {
-    return { ...this.stored, ...this.edits };
+    readonly before: ApplicationRow,
+    /** Null when no user is the cause. */
+    readonly actor: Actor | null,
+    /** The tasks that were open, and any new ones. */
+    readonly tasks: TaskRow[] = [],
+    /** The newest interview, and any new one. */
+    readonly interviews: InterviewRow[] = []
+  ) {
+    this.now = tx.clock.now();
   }
 
-  get now(): Instant {
-    return this.tx.clock.now();
+  get application(): ApplicationRow {
+    return { ...this.before, ...this.edits };
+  }
+
+  /** Only the newest interview can be pending: proposing another ends the one before. */
+  get interview(): InterviewRow | undefined {
+    return this.interviews.at(-1);
+  }
+
+  get openTasks(): TaskRow[] {
+    return this.tasks.filter(({ done }) => !done);
+  }
+
+  /** When the answer to the offer is due, unless it has come or both sides have been told that it has not. */
+  get offerDeadline(): Instant | undefined {
+    const { status, offer } = this.application;
+    if (status !== 'offer' || !offer?.answerBy || offer.acceptedAt || offer.overdue) return undefined;
+    return endOfDay(offer.answerBy);
   }
 
   set(edits: Partial<ApplicationRow>): void {
     Object.assign(this.edits, edits);
   }
 
-  /** The company has really answered: the wait for its first answer is over, and any wait starts anew. */
+  touch<T extends TaskRow | InterviewRow>(row: T, edits: Partial<T> = {}): T {
+    this.touched.add(row);
+    return Object.assign(row, edits);
+  }
+
+  /** The company has really answered: the wait for its first answer is over, and any wait for it starts anew. */
   companyAnswered(): void {
-    this.set({ firstAnswerAt: this.application.firstAnswerAt ?? this.now, turnSince: this.now });
+    this.set({ firstAnswerAt: this.before.firstAnswerAt ?? this.now });
+    if (this.before.turn === 'company') this.set({ turnSince: this.now });
   }
 
-  async record({ note, ...event }: NewEvent): Promise<void> {
-    const origin = { id: newId(), applicationId: this.stored.id, at: this.now, byUserId: this.actor?.id };
-    await this.tx.db.insert(events).values({ ...event, ...origin, note: note || null });
+  record({ note, ...event }: Omit<NewEvent, 'id' | 'position' | 'applicationId' | 'at' | 'byUserId'>): void {
+    const origin = { id: newId(), applicationId: this.before.id, at: this.now, byUserId: this.actor?.id };
+    this.events.push({ ...event, ...origin, note: note || null });
   }
 
-  /** `quietly` stores the notice without a toast or a mail, for all but the first of a batch. */
-  async tell(side: 'candidate' | 'recruiter' | 'both', kind: NoticeKind, quietly = false): Promise<void> {
-    const topic = { ...this.application, applicationId: this.stored.id };
-    if (side !== 'recruiter') await notify(this.tx, topic.candidateId, kind, topic, quietly);
-    if (side !== 'candidate') await notify(this.tx, topic.recruiterId, kind, topic, quietly);
+  tell(side: 'candidate' | 'recruiter' | 'both', kind: NoticeKind, quiet = false): void {
+    const { id, companyId, candidateId, recruiterId, candidateName, postingTitle } = this.application;
+    const notice = { kind, quiet, applicationId: id, companyId, candidateId, candidateName, postingTitle };
+    if (side !== 'recruiter' && candidateId) this.notices.push({ ...notice, userId: candidateId });
+    if (side !== 'candidate' && recruiterId) this.notices.push({ ...notice, userId: recruiterId });
   }
 
-  async newestInterview(): Promise<InterviewRow | undefined> {
-    const ofThis = eq(interviews.applicationId, this.stored.id);
-    return (await this.tx.db.select().from(interviews).where(ofThis).orderBy(desc(interviews.position)).limit(1))[0];
-  }
-
-  /** When the answer to the offer is due, unless it has come or both sides have been told that it has not. */
-  async offerDeadline(): Promise<Instant | undefined> {
-    const { id, status, offer } = this.application;
-    if (status !== 'offer' || !offer?.answerBy || offer.acceptedAt) return undefined;
-    const told = await this.tx.db.$count(events, and(eq(events.applicationId, id), eq(events.kind, 'offer_overdue')));
-    return told ? undefined : endOfDay(offer.answerBy);
-  }
-
-  /** Works out what comes next, writes the row, and tells the apps of all who can see it, or could before. */
-  async save(): Promise<void> {
-    const { db } = this.tx;
-    const { id, status, offer, companyId, recruiterId } = this.application;
-    const now = this.now;
-    const interview = await this.newestInterview();
-    const openTasks = await db.$count(
-      tasks,
-      and(eq(tasks.applicationId, id), eq(tasks.kind, 'custom'), not(tasks.done))
-    );
-    const facts = { status, interview, offerAccepted: Boolean(offer?.acceptedAt), hasOpenRecruiterTask: openTasks > 0 };
+  /** Works out what comes next, whose turn that is, and when something will happen by itself. */
+  settle(): void {
+    const { interview, openTasks, now } = this;
+    const { status, offer } = this.application;
+    const hasOpenRecruiterTask = openTasks.some(({ kind }) => kind === 'custom');
+    const facts = { status, interview, offerAccepted: Boolean(offer?.acceptedAt), hasOpenRecruiterTask };
     const step = nextStep(facts, new Date(now));
-    // If time alone moved things on, that was when they fell due, however late the worker comes.
-    if (step !== this.stored.step) this.set({ turnSince: this.actor ? now : (this.stored.dueAt ?? now) });
-    const [dueAt = null] = [...interviewDueTimes(interview, now), await this.offerDeadline()].filter(Boolean).sort();
-
-    await db
-      .update(applications)
-      .set({ ...this.edits, step, turn: turnOfStep[step], dueAt })
-      .where(eq(applications.id, id));
-    const viewers = [
-      this.stored.candidateId,
-      this.stored.recruiterId,
-      recruiterId,
-      ...(await adminIdsOf(this.tx, companyId)),
+    const dueTimes = [
+      openTasks.find(({ kind }) => kind === 'choose_slot')?.dueAt,
+      interview?.remindAt,
+      interview && step === 'attend_interview' ? chosenSlot(interview)?.end : null,
+      this.offerDeadline,
     ];
-    await announce(this.tx, viewers, 'changed', { topic: 'application', id });
+    this.set({ step, turn: turnOfStep[step], dueAt: dueTimes.filter(Boolean).sort()[0] ?? null });
+    if (step !== this.before.step) this.edits.turnSince ??= now;
   }
-}
-
-function interviewDueTimes(interview: InterviewRow | undefined, now: Instant): (Instant | null | undefined)[] {
-  if (interview?.state === 'proposed') return [interview.slots.at(-1)?.start];
-  if (interview?.state !== 'confirmed') return [];
-  const chosen = interview.slots.find(({ start, end }) => start === interview.chosenStart && end > now);
-  return [interview.remindAt, chosen?.end];
-}
-
-/** Changes each application that meets `condition`. They are locked in one order, so batches cannot deadlock. */
-export function changeAll<T>(
-  context: Context,
-  actor: Actor | null,
-  condition: SQL | undefined,
-  work: (change: Change, index: number) => Promise<T>
-): Promise<T[]> {
-  return transact(context, async (tx) => {
-    const rows = await tx.db
-      .select()
-      .from(applications)
-      .where(condition ?? sql`false`)
-      .orderBy(applications.id)
-      .for('no key update');
-    const results: T[] = [];
-    for (const [index, row] of rows.entries()) {
-      const change = new Change(tx, row, actor);
-      results.push(await work(change, index));
-      await change.save();
-    }
-    return results;
-  });
-}
-
-/** Changes one application that `actor` can see, or throws a 404. */
-export async function changeOne<T>(
-  context: Context,
-  actor: Actor,
-  id: string,
-  work: (change: Change) => Promise<T>
-): Promise<T> {
-  const results = await changeAll(context, actor, oneVisibleTo(actor, id), async (change) => ({
-    result: await work(change),
-  }));
-  return found(results).result;
 }

@@ -1,26 +1,43 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { and, inArray, lte } from 'drizzle-orm';
 import { SECOND } from '../platform/clock';
 import type { Job } from '../platform/jobs';
-import { changeAll, type Change } from './change';
-import { endInterview, updateInterview } from './interviews';
-import { applications } from './tables';
+import { chosenSlot, type Change } from './change';
+import { endInterview } from './interviews';
+import { changeAll } from './store';
+import { applications, type InterviewRow } from './tables';
 
-async function letTimePass(change: Change): Promise<void> {
-  const { now } = change;
-  const interview = await change.newestInterview();
-  if (interview?.state === 'proposed' && interview.slots.every(({ start }) => start <= now)) {
-    await endInterview(change, interview, 'cancelled');
-    await change.record({ kind: 'slots_lapsed' });
-    await change.tell('both', 'slots_lapsed');
+// A turn that time passes on counts from when it fell due, however late the worker comes.
+
+function passSlots(change: Change, interview: InterviewRow): void {
+  const next = interview.slots.find(({ start }) => start > change.now);
+  const task = change.openTasks.find(({ kind }) => kind === 'choose_slot');
+  if (next && task) return void change.touch(task, { dueAt: next.start });
+  endInterview(change, interview, 'cancelled');
+  change.set({ turnSince: interview.slots.at(-1)?.start ?? change.now });
+  change.record({ kind: 'slots_lapsed' });
+  change.tell('both', 'slots_lapsed');
+}
+
+function passInterview(change: Change, interview: InterviewRow): void {
+  const { now, before } = change;
+  const slot = chosenSlot(interview);
+  if (!slot) return;
+  if (interview.remindAt && interview.remindAt <= now) {
+    change.touch(interview, { remindAt: null });
+    if (slot.start > now) change.tell('both', 'interview_soon');
   }
-  if (interview?.remindAt && interview.remindAt <= now) {
-    await updateInterview(change, interview.id, { remindAt: null });
-    if (interview.chosenStart && interview.chosenStart > now) await change.tell('both', 'interview_soon');
-  }
-  const deadline = await change.offerDeadline();
-  if (deadline && deadline <= now) {
-    await change.record({ kind: 'offer_overdue' });
-    await change.tell('both', 'offer_overdue');
+  if (before.step === 'attend_interview' && slot.end <= now) change.set({ turnSince: slot.end });
+}
+
+function letTimePass(change: Change): void {
+  const { now, interview, offerDeadline } = change;
+  if (interview?.state === 'proposed') passSlots(change, interview);
+  if (interview?.state === 'confirmed') passInterview(change, interview);
+  const { offer } = change.application;
+  if (offer && offerDeadline && offerDeadline <= now) {
+    change.set({ offer: { ...offer, overdue: true } });
+    change.record({ kind: 'offer_overdue' });
+    change.tell('both', 'offer_overdue');
   }
 }
 
@@ -36,7 +53,8 @@ export const advanceDueApplications: Job = {
       .where(isDue)
       .orderBy(applications.dueAt)
       .limit(500);
+    const ids = due.map(({ id }) => id);
     // Asked again under the lock, since another process may have been first.
-    for (const { id } of due) await changeAll(context, null, and(eq(applications.id, id), isDue), letTimePass);
+    if (ids.length) await changeAll(context, null, and(inArray(applications.id, ids), isDue), letTimePass);
   },
 };

@@ -1,41 +1,40 @@
 import { isOpen, legalMoves, limits, type ApplicationStatus, type Received, type Reply } from '@nahstelle/contract';
 import { and, eq, or } from 'drizzle-orm';
+import { refuseIfSuspended } from '../companies/standing';
 import type { Actor } from '../platform/caller';
 import { dateOf, DAY, endOfDay, plus, type Instant } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { ApiError, found, invalid } from '../platform/errors';
 import { oneVisibleTo, stillOpen, visibleTo } from './access';
-import { changeAll, changeOne, type Change } from './change';
+import type { Change } from './change';
 import { callOff, endInterview, openInterview, pendingInterview } from './interviews';
+import { changeAll, changeOne } from './store';
 import { applications, type ApplicationRow } from './tables';
 import { closeTasks, openTask } from './tasks';
 
 type Move = Received<'moveApplication', 'body'>;
 
 /** Enters a status, and clears away what it makes pointless. The caller has checked the move, and tells the other side. */
-export async function enter(change: Change, status: ApplicationStatus, note?: string): Promise<void> {
-  const pending = await pendingInterview(change);
+function enter(change: Change, status: ApplicationStatus, note?: string): void {
+  const pending = pendingInterview(change);
   if (!isOpen(status)) {
-    await closeTasks(change);
-    if (pending) await endInterview(change, pending, 'cancelled');
+    closeTasks(change);
+    if (pending) endInterview(change, pending, 'cancelled');
   } else if (pending?.state === 'proposed') {
-    await callOff(change, pending);
+    callOff(change, pending);
   }
   change.set({ status, reminded: false, turnSince: change.now });
   if (status !== 'in_review' && status !== 'withdrawn') change.companyAnswered();
-  await change.record({ kind: 'status', status, note });
+  change.record({ kind: 'status', status, note });
 }
 
 /** Enters a status and tells the other side. */
-export async function conclude(change: Change, status: 'rejected' | 'withdrawn', note?: string): Promise<void> {
-  await enter(change, status, note);
-  await change.tell(status === 'withdrawn' ? 'recruiter' : 'candidate', status);
+export function conclude(change: Change, status: 'rejected' | 'withdrawn', note?: string): void {
+  enter(change, status, note);
+  change.tell(status === 'withdrawn' ? 'recruiter' : 'candidate', status);
 }
 
-async function makeOffer(
-  change: Change,
-  { salary, startDate, answerBy, note }: NonNullable<Move['offer']>
-): Promise<void> {
+function makeOffer(change: Change, { salary, startDate, answerBy, note }: NonNullable<Move['offer']>): void {
   if (answerBy && answerBy < dateOf(change.now)) throw invalid('offer.answerBy', 'in_the_past');
   const offer = {
     salary: salary ?? null,
@@ -44,22 +43,21 @@ async function makeOffer(
     note: note || null,
   };
   change.set({ offer: { ...offer, acceptedAt: null } });
-  await openTask(change, { kind: 'answer_offer', dueAt: answerBy ? endOfDay(answerBy) : null });
+  openTask(change, { kind: 'answer_offer', dueAt: answerBy ? endOfDay(answerBy) : null });
 }
 
 export function moveApplication(context: Context, actor: Actor, id: string, move: Move): Promise<void> {
   const { status, from, offer = {}, interview } = move;
-  return changeOne(context, actor, id, async (change) => {
+  return changeOne(context, actor, id, (change) => {
     const current = change.application.status;
     if ((from && from !== current) || !legalMoves(current, actor.role).includes(status))
       throw new ApiError('illegal_move');
 
     const notes = new Set([move.note, status === 'offer' && offer.note].filter(Boolean));
-    await enter(change, status, [...notes].join('\n\n'));
-    if (status === 'offer') await makeOffer(change, offer);
-    const hasSlots =
-      status === 'interview' && interview && (await openInterview(change, interview, 'interview.')).slots.length;
-    await change.tell(actor.role === 'candidate' ? 'recruiter' : 'candidate', hasSlots ? 'slots_proposed' : status);
+    enter(change, status, [...notes].join('\n\n'));
+    if (status === 'offer') makeOffer(change, offer);
+    const hasSlots = status === 'interview' && interview && openInterview(change, interview, 'interview.').slots.length;
+    change.tell(actor.role === 'candidate' ? 'recruiter' : 'candidate', hasSlots ? 'slots_proposed' : status);
   });
 }
 
@@ -68,16 +66,12 @@ export async function rejectSeveral(
   recruiter: Actor,
   { applications: chosen, note }: Received<'rejectApplications', 'body'>
 ): Promise<Reply<'rejectApplications'>> {
+  await refuseIfSuspended(context, recruiter);
   const unmoved = or(...chosen.map(({ id, from }) => and(eq(applications.id, id), eq(applications.status, from))));
-  const rejectedIds = await changeAll(
-    context,
-    recruiter,
-    and(visibleTo(recruiter), stillOpen, unmoved),
-    async (change) => {
-      await conclude(change, 'rejected', note);
-      return change.application.id;
-    }
-  );
+  const rejectedIds = await changeAll(context, recruiter, and(visibleTo(recruiter), stillOpen, unmoved), (change) => {
+    conclude(change, 'rejected', note);
+    return change.application.id;
+  });
   return { rejectedIds, skippedIds: chosen.map(({ id }) => id).filter((id) => !rejectedIds.includes(id)) };
 }
 
@@ -95,17 +89,17 @@ export function answerOffer(
   id: string,
   { accept, note }: Received<'answerOffer', 'body'>
 ): Promise<void> {
-  return changeOne(context, candidate, id, async (change) => {
+  return changeOne(context, candidate, id, (change) => {
     const { status, offer } = change.application;
     if (status !== 'offer' || !offer || (accept && offer.acceptedAt)) throw new ApiError('illegal_move');
     if (accept) {
       change.set({ offer: { ...offer, acceptedAt: change.now } });
-      await closeTasks(change, 'answer_offer');
-      await change.record({ kind: 'offer_accepted', note });
+      closeTasks(change, 'answer_offer');
+      change.record({ kind: 'offer_accepted', note });
     } else {
-      await enter(change, 'withdrawn', note);
+      enter(change, 'withdrawn', note);
     }
-    await change.tell('recruiter', accept ? 'offer_accepted' : 'offer_declined');
+    change.tell('recruiter', accept ? 'offer_accepted' : 'offer_declined');
   });
 }
 
@@ -114,10 +108,10 @@ export function canRemind({ turn, turnSince, reminded }: ApplicationRow, now: In
 }
 
 export function remind(context: Context, candidate: Actor, id: string): Promise<void> {
-  return changeOne(context, candidate, id, async (change) => {
+  return changeOne(context, candidate, id, (change) => {
     if (!canRemind(change.application, change.now)) throw new ApiError('reminder_unavailable');
     change.set({ reminded: true });
-    await change.record({ kind: 'reminder' });
-    await change.tell('recruiter', 'reminder');
+    change.record({ kind: 'reminder' });
+    change.tell('recruiter', 'reminder');
   });
 }

@@ -10,15 +10,15 @@ import { rates } from '../platform/rates';
 import { profileOf } from '../profiles/profiles';
 import { users } from '../users/tables';
 import { oneVisibleTo } from './access';
-import { changeAll } from './change';
+import { changeAll } from './store';
 import { applications, privateNotes, type ApplicationRow } from './tables';
 
 /** Enters the company's first look in the timeline. */
 export async function markSeen(context: Context, recruiter: Actor, id: string): Promise<void> {
   const unseen = and(oneVisibleTo(recruiter, id), not(applications.seen));
-  await changeAll(context, recruiter, unseen, async (change) => {
+  await changeAll(context, recruiter, unseen, (change) => {
     change.set({ seen: true });
-    await change.record({ kind: 'seen' });
+    change.record({ kind: 'seen' });
   });
 }
 
@@ -59,7 +59,7 @@ export function addPrivateNote(
 
 /** What only the company sees. */
 export async function reviewOf(context: Context, application: ApplicationRow): Promise<Application['review']> {
-  const { id, candidateId, postingId, createdAt } = application;
+  const { id, candidateId, postingId, createdAt, lastProfile } = application;
   if (!candidateId) return { profile: null, notes: [], earlierAttempts: [] };
   const sameBefore = [
     eq(applications.candidateId, candidateId),
@@ -67,7 +67,7 @@ export async function reviewOf(context: Context, application: ApplicationRow): P
     lt(applications.createdAt, createdAt),
   ];
   const [profile, notes, earlierAttempts] = await Promise.all([
-    profileOf(context, candidateId),
+    lastProfile ?? profileOf(context, candidateId),
     notesOf(context, id),
     context.db
       .select({ id: applications.id, status: applications.status, createdAt: applications.createdAt })

@@ -6,6 +6,7 @@ import {
   taskKinds,
   turns,
   type Offer,
+  type SharedProfile,
   type Slot,
   type Step,
 } from '@nahstelle/contract';
@@ -47,7 +48,10 @@ export const applications = pgTable(
     coverLetter: text().notNull(),
     documentIds: jsonb().$type<string[]>().notNull(),
     status: text({ enum: applicationStatuses }).notNull(),
-    offer: jsonb().$type<Offer>(),
+    /** `overdue` once both sides have been told that its date has passed. */
+    offer: jsonb().$type<Offer & { overdue?: true }>(),
+    /** The profile as it was when the application closed. */
+    lastProfile: jsonb().$type<SharedProfile>(),
     // These four follow from the rest, and are stored so that lists can filter and sort by them.
     step: text().$type<Step>().notNull(),
     turn: text({ enum: turns }).notNull(),
@@ -128,7 +132,7 @@ export const interviews = pgTable(
   },
   (t) => [index().on(t.applicationId, t.position)]
 );
-export type InterviewRow = typeof interviews.$inferSelect;
+export type InterviewRow = Omit<typeof interviews.$inferSelect, 'position'>;
 
 /** Who is confirmed for which time. A constraint in its migration keeps one person's rows from overlapping. */
 export const bookings = pgTable(
@@ -167,7 +171,7 @@ export const tasks = pgTable(
   },
   (t) => [index().on(t.applicationId), index().on(t.candidateId, t.done)]
 );
-export type TaskRow = typeof tasks.$inferSelect;
+export type TaskRow = Omit<typeof tasks.$inferSelect, 'position'>;
 
 export const privateNotes = pgTable(
   'private_notes',

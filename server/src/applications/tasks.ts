@@ -9,7 +9,8 @@ import { newId } from '../platform/ids';
 import { byTime, toPage, type PageQuery } from '../platform/paging';
 import { spend } from '../platform/rate-limit';
 import { rates } from '../platform/rates';
-import { changeOne, type Change } from './change';
+import type { Change } from './change';
+import { changeOne } from './store';
 import { applications, tasks, type TaskRow } from './tables';
 
 const systemTitles: Record<Exclude<TaskKind, 'custom'>, Record<Locale, string>> = {
@@ -55,21 +56,21 @@ export async function listOpenTasks(
 }
 
 /** Returns the task's id. */
-export async function openTask(
-  { tx, application }: Change,
+export function openTask(
+  change: Change,
   task: Pick<TaskRow, 'kind'> & Partial<Pick<TaskRow, 'title' | 'dueAt' | 'needsDocument'>>
-): Promise<string> {
-  const { id: applicationId, candidateId, status } = application;
+): string {
+  const { id: applicationId, candidateId, status } = change.application;
   if (!candidateId || !isOpen(status)) throw new ApiError('illegal_move');
   const id = newId();
-  await tx.db.insert(tasks).values({ ...task, id, applicationId, candidateId });
+  const blank = { title: null, dueAt: null, needsDocument: false, documentId: null, done: false };
+  change.tasks.push(change.touch({ ...blank, ...task, id, applicationId, candidateId }));
   return id;
 }
 
 /** Closes the open tasks of one kind, or all of them. */
-export async function closeTasks({ tx, application }: Change, kind?: TaskKind): Promise<void> {
-  const open = and(eq(tasks.applicationId, application.id), not(tasks.done), kind && eq(tasks.kind, kind));
-  await tx.db.update(tasks).set({ done: true }).where(open);
+export function closeTasks(change: Change, kind?: TaskKind): void {
+  for (const task of change.openTasks) if (!kind || task.kind === kind) change.touch(task, { done: true });
 }
 
 export function addTask(
@@ -81,10 +82,10 @@ export function addTask(
   return changeOne(context, recruiter, applicationId, async (change) => {
     if (input.dueAt && input.dueAt < change.now) throw invalid('dueAt', 'in_the_past');
     await spend(change.tx, rates.additionsToApplication, applicationId);
-    const id = await openTask(change, { ...input, kind: 'custom' });
+    const id = openTask(change, { ...input, kind: 'custom' });
     change.companyAnswered();
-    await change.record({ kind: 'task_added', taskTitle: input.title });
-    await change.tell('candidate', 'task_added');
+    change.record({ kind: 'task_added', taskTitle: input.title });
+    change.tell('candidate', 'task_added');
     return id;
   });
 }
@@ -93,18 +94,15 @@ export async function completeTask(context: Context, candidate: Actor, id: strin
   const { applicationId } = found(await context.db.select().from(tasks).where(eq(tasks.id, id)));
   await changeOne(context, candidate, applicationId, async (change) => {
     // A system task closes by the action that it asks for.
-    const open = and(eq(tasks.id, id), eq(tasks.kind, 'custom'), not(tasks.done));
-    const task = found(
-      await change.tx.db.update(tasks).set({ done: true, documentId }).where(open).returning(),
-      'illegal_move'
-    );
+    const open = change.openTasks.filter((task) => task.id === id && task.kind === 'custom');
+    const task = change.touch(found(open, 'illegal_move'), { done: true, documentId: documentId ?? null });
     if (documentId) {
       await markSent(change.tx, candidate.id, [documentId], 'documentId');
       change.set({ documentIds: [...new Set([...change.application.documentIds, documentId])] });
     } else if (task.needsDocument) {
       throw invalid('documentId', 'required');
     }
-    await change.record({ kind: 'task_done', taskTitle: task.title });
-    await change.tell('recruiter', 'task_done');
+    change.record({ kind: 'task_done', taskTitle: task.title });
+    change.tell('recruiter', 'task_done');
   });
 }

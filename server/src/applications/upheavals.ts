@@ -1,14 +1,26 @@
 import { isOpen } from '@nahstelle/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { refuseIfSuspended } from '../companies/standing';
 import { dropNotices } from '../notices/notices';
 import type { Actor, Member } from '../platform/caller';
 import type { Context } from '../platform/context';
-import { findUser, say, type Wording } from '../users/mail';
+import { say, type Wording } from '../users/mail';
+import { users } from '../users/tables';
 import { stillOpen } from './access';
-import { changeAll } from './change';
-import { rebook } from './interviews';
+import type { Change } from './change';
+import { callOff, moveBookings, pendingInterview } from './interviews';
 import { conclude } from './moves';
+import { changeAll } from './store';
 import { applications, events, interviews, privateNotes, tasks } from './tables';
+
+const openAt = (companyId: string): SQL | undefined => and(eq(applications.companyId, companyId), stillOpen);
+
+function dropInterview(change: Change): void {
+  const interview = pendingInterview(change);
+  if (!interview) return;
+  callOff(change, interview);
+  change.tell('both', 'interview_cancelled');
+}
 
 /** Open applications stay and are told. With a note, those that `member` can see and that have no offer are rejected. */
 export async function postingClosed(
@@ -17,29 +29,45 @@ export async function postingClosed(
   postingId: string,
   rejectionNote?: string
 ): Promise<void> {
+  if (rejectionNote) await refuseIfSuspended(tx, member);
   const asked = new Set<string | null>();
-  await changeAll(tx, member, and(eq(applications.postingId, postingId), stillOpen), async (change) => {
+  await changeAll(tx, member, and(eq(applications.postingId, postingId), stillOpen), (change) => {
     const { status, recruiterId } = change.application;
-    await change.record({ kind: 'posting_closed' });
+    change.record({ kind: 'posting_closed' });
     const isOwn = member.membership.isAdmin || recruiterId === member.id;
     if (rejectionNote && isOwn && status !== 'offer') return conclude(change, 'rejected', rejectionNote);
-    await change.tell('candidate', 'posting_closed');
-    await change.tell('recruiter', 'answer_needed', asked.has(recruiterId));
+    change.tell('candidate', 'posting_closed');
+    change.tell('recruiter', 'answer_needed', asked.has(recruiterId));
     asked.add(recruiterId);
   });
 }
 
 /** Gives one recruiter's open applications to another. Returns their ids. */
-export function handOverApplications(tx: Context, actor: Actor, fromId: string, toId: string): Promise<string[]> {
-  return changeAll(tx, actor, and(eq(applications.recruiterId, fromId), stillOpen), async (change, index) => {
-    change.set({ recruiterId: toId });
-    await dropNotices(tx, fromId, change.application.id);
-    await change.record({ kind: 'contact_changed', newContactId: toId });
-    await change.tell('candidate', 'contact_changed');
-    await change.tell('recruiter', 'handed_over', index > 0);
-    await rebook(change, fromId);
-    return change.application.id;
-  });
+export async function handOverApplications(tx: Context, actor: Actor, fromId: string, toId: string): Promise<string[]> {
+  let rebooked: string[] | undefined;
+  const ids = await changeAll(
+    tx,
+    actor,
+    and(eq(applications.recruiterId, fromId), stillOpen),
+    async (change, index) => {
+      change.set({ recruiterId: toId });
+      change.record({ kind: 'contact_changed', newContactId: toId });
+      change.tell('candidate', 'contact_changed');
+      change.tell('recruiter', 'handed_over', index > 0);
+      // Not before the applications are locked, since a candidate may be choosing a slot.
+      rebooked ??= await moveBookings(tx, fromId, toId);
+      const interview = pendingInterview(change);
+      if (interview?.state === 'confirmed' && !rebooked.includes(interview.id)) dropInterview(change);
+      return change.application.id;
+    }
+  );
+  await dropNotices(tx, fromId, ids);
+  return ids;
+}
+
+/** Nobody is to go to an interview with a company that the operator has suspended. */
+export async function dropInterviewsOf(tx: Context, companyId: string): Promise<void> {
+  await changeAll(tx, null, openAt(companyId), dropInterview);
 }
 
 const companyLeft: Wording = [
@@ -49,16 +77,14 @@ const companyLeft: Wording = [
 
 /** For a company whose only recruiter leaves. */
 export async function rejectAllOf(tx: Context, member: Member): Promise<void> {
-  await changeAll(
-    tx,
-    member,
-    and(eq(applications.companyId, member.membership.companyId), stillOpen),
-    async (change) => {
-      const candidate = await findUser(tx, change.application.candidateId);
-      await change.record({ kind: 'posting_closed' });
-      await conclude(change, 'rejected', candidate && say(candidate, companyLeft));
-    }
-  );
+  const open = openAt(member.membership.companyId);
+  const readers = await tx.db
+    .select({ applicationId: applications.id, locale: users.locale, role: users.role })
+    .from(applications)
+    .innerJoin(users, eq(users.id, applications.candidateId))
+    .where(open);
+  const notes = new Map(readers.map((reader) => [reader.applicationId, say(reader, companyLeft)]));
+  await changeAll(tx, member, open, (change) => conclude(change, 'rejected', notes.get(change.application.id)));
 }
 
 /** A recruiter who has left no longer sees their closed applications; the admins still do. */
@@ -69,7 +95,7 @@ export async function releaseApplicationsOf({ db }: Context, recruiterId: string
 /** Withdraws what is open, and leaves each company a nameless row with its status history. */
 export async function eraseApplicant(tx: Context, candidate: Actor): Promise<void> {
   const { db } = tx;
-  const ids = await changeAll(tx, candidate, eq(applications.candidateId, candidate.id), async (change) => {
+  const ids = await changeAll(tx, candidate, eq(applications.candidateId, candidate.id), (change) => {
     const { id, status, offer } = change.application;
     change.set({
       candidateId: null,
@@ -78,7 +104,7 @@ export async function eraseApplicant(tx: Context, candidate: Actor): Promise<voi
       documentIds: [],
       offer: offer && { ...offer, note: null },
     });
-    if (isOpen(status)) await conclude(change, 'withdrawn');
+    if (isOpen(status)) conclude(change, 'withdrawn');
     return id;
   });
   await db.update(events).set({ note: null, taskTitle: null }).where(inArray(events.applicationId, ids));

@@ -31,30 +31,36 @@ const summaryColumns = (actor: Actor) =>
   ({
     application: applications,
     company: companyRefColumns,
+    place: sites.place,
     unread: hasUnreadNotices(actor.id, applications.id),
   }) as const;
 
 interface SummaryRow {
   application: ApplicationRow;
   company: Parameters<typeof toCompanyRef>[0];
+  place: string;
   unread: boolean;
 }
 
-function toSummary({ application, company, unread }: SummaryRow, history: EventRow[]): ApplicationSummary {
+function toSummary({ application, company, place, unread }: SummaryRow, history: EventRow[]): ApplicationSummary {
   const statusHistory = history.flatMap(({ applicationId, status, at, byUserId }) =>
     status && applicationId === application.id ? { status, at, byUserId } : []
   );
-  return { ...application, company: toCompanyRef(company), unread, statusHistory };
+  return { ...application, company: toCompanyRef(company), place, unread, statusHistory };
 }
 
 const isTurnOf = ({ role }: Actor): SQL =>
   role === 'candidate' ? sql`${applications.turn} = 'candidate'` : sql`${applications.turn} = 'company'`;
 
-function matches(actor: Actor, { postingId, companyId, q }: Received<'countApplications', 'query'>): SQL | undefined {
+function matches(
+  actor: Actor,
+  { postingId, companyId, q, waiting }: Received<'countApplications', 'query'>
+): SQL | undefined {
   return and(
     visibleTo(actor),
     postingId ? eq(applications.postingId, postingId) : undefined,
     companyId ? eq(applications.companyId, companyId) : undefined,
+    waiting ? isTurnOf(actor) : undefined,
     q ? containsWords(sql`concat_ws(' ', ${applications.candidateName}, ${applications.postingTitle})`, q) : undefined
   );
 }
@@ -72,7 +78,9 @@ export async function listApplications(
     .select(summaryColumns(actor))
     .from(applications)
     .innerJoin(companies, eq(companies.id, applications.companyId))
-    .where(and(matches(actor, query), inStatus, waiting ? isTurnOf(actor) : undefined, after))
+    .innerJoin(postings, eq(postings.id, applications.postingId))
+    .innerJoin(sites, eq(sites.id, postings.siteId))
+    .where(and(matches(actor, query), inStatus, after))
     .orderBy(...order)
     .limit(limit + 1);
   const ids = rows.map(({ application }) => application.id);

@@ -1,6 +1,6 @@
 import type { Account } from '@nahstelle/contract';
-import { eq } from 'drizzle-orm';
-import type { Member } from '../platform/caller';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Actor, Member } from '../platform/caller';
 import type { Context } from '../platform/context';
 import { ApiError, found } from '../platform/errors';
 import type { Settings } from '../platform/settings';
@@ -30,4 +30,11 @@ export async function requireGoodStanding(context: Context, { id, membership }: 
   const block = publishingBlock(context.settings, row, row.company);
   if (block) throw new ApiError(block === 'suspension' ? 'company_suspended' : 'approval_pending');
   return row.company;
+}
+
+/** A suspended company writes to nobody, so a task or a note cannot stand in for the chat. */
+export async function refuseIfSuspended({ db }: Context, { membership }: Actor): Promise<void> {
+  if (!membership) return;
+  const isSuspended = and(eq(companies.id, membership.companyId), isNotNull(companies.suspendedAt));
+  if (await db.$count(companies, isSuspended)) throw new ApiError('company_suspended');
 }

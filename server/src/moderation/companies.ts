@@ -1,4 +1,5 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { dropInterviewsOf } from '../applications/upheavals';
 import { companies, recruiters, type CompanyRow } from '../companies/tables';
 import { adminIdsOf } from '../companies/team';
 import { transact, type Context } from '../platform/context';
@@ -63,7 +64,7 @@ export function approveCompany(context: Context, id: string): Promise<string> {
   });
 }
 
-/** Pauses its postings and ends its pending inquiries; it can neither publish, search nor chat. Returns its name. */
+/** Pauses its postings and ends its pending inquiries and interviews; it can reach no candidate. Returns its name. */
 export function suspendCompany(context: Context, id: string): Promise<string> {
   return transact(context, async (tx) => {
     const name = await setStanding(tx, id, { suspendedAt: tx.clock.now() });
@@ -72,6 +73,7 @@ export function suspendCompany(context: Context, id: string): Promise<string> {
       .set({ status: 'paused' })
       .where(and(eq(postings.companyId, id), eq(postings.status, 'published')));
     await expireWhere(tx, eq(inquiries.companyId, id));
+    await dropInterviewsOf(tx, id);
     return name;
   });
 }

@@ -1,8 +1,7 @@
 import { appLinks, notice as noticeSchema, type Notice, type Page, type Received } from '@nahstelle/contract';
-import { and, eq, isNotNull, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { companies } from '../companies/tables';
 import { announce, type Context } from '../platform/context';
-import { found } from '../platform/errors';
 import { newId } from '../platform/ids';
 import type { Mail } from '../platform/mail';
 import { queueMail, type MailKind } from '../platform/outbox';
@@ -12,9 +11,8 @@ import { users, type UserRow } from '../users/tables';
 import { notices, type NoticeRow } from './tables';
 import { deletedAccount, howToUnsubscribe, noticeTitles, type NoticeKind } from './texts';
 
-/** What a notice is about. */
-export type Topic = Pick<NoticeRow, 'companyId' | 'candidateId' | 'candidateName' | 'postingTitle'> &
-  Partial<Pick<NoticeRow, 'applicationId' | 'inquiryId'>>;
+/** A `quiet` one is stored without a toast or a mail, as all but the first of a batch to one reader are. */
+export type NewNotice = Omit<typeof notices.$inferInsert, 'id' | 'createdAt' | 'read'> & { quiet?: boolean };
 
 export function wordNotice(
   reader: Reader,
@@ -47,15 +45,22 @@ export function noticeAsMail(
   ]);
 }
 
+function withReaders(
+  { db }: Context,
+  ids: string[]
+): Promise<{ notice: NoticeRow; user: UserRow; companyName: string }[]> {
+  return db
+    .select({ notice: notices, user: users, companyName: companies.name })
+    .from(notices)
+    .innerJoin(users, eq(users.id, notices.userId))
+    .innerJoin(companies, eq(companies.id, notices.companyId))
+    .where(inArray(notices.id, ids));
+}
+
 export const noticeMail: MailKind = {
   name: 'notice',
   async write(context, id) {
-    const [row] = await context.db
-      .select({ notice: notices, user: users, companyName: companies.name })
-      .from(notices)
-      .innerJoin(users, eq(users.id, notices.userId))
-      .innerJoin(companies, eq(companies.id, notices.companyId))
-      .where(eq(notices.id, id));
+    const [row] = await withReaders(context, [id]);
     if (!row || !wantsMail(row.user)) return undefined;
     const { notice, user, companyName } = row;
     const link = notice.applicationId ? appLinks.application(notice.applicationId) : appLinks.inquiries();
@@ -63,30 +68,18 @@ export const noticeMail: MailKind = {
   },
 };
 
-/** Stores a notice in the caller's transaction; after the commit it reaches the reader's app and mailbox. */
-export async function notify(
-  tx: Context,
-  userId: string | null,
-  kind: NoticeKind,
-  topic: Topic,
-  quietly = false
-): Promise<void> {
-  if (!userId) return;
-  const { companyId, candidateId, candidateName, postingTitle, applicationId = null, inquiryId = null } = topic;
-  const subject = { companyId, candidateId, candidateName, postingTitle, applicationId, inquiryId };
-  const row = { ...subject, id: newId(), userId, kind, createdAt: tx.clock.now(), read: false };
-  await tx.db.insert(notices).values(row);
-  if (quietly) return;
-  const { user, companyName } = found(
-    await tx.db
-      .select({ user: users, companyName: companies.name })
-      .from(users)
-      .innerJoin(companies, eq(companies.id, companyId))
-      .where(eq(users.id, userId))
-  );
-  const notice = noticeSchema.parse(toNotice(row, companyName, user));
-  await announce(tx, [userId], 'notice', notice);
-  if (wantsMail(user)) await queueMail(tx, noticeMail, row.id);
+/** Stores notices in the caller's transaction; after the commit they reach their readers' apps and mailboxes. */
+export async function notify(tx: Context, news: NewNotice[]): Promise<void> {
+  if (!news.length) return;
+  const rows = news.map((notice) => ({ ...notice, id: newId(), createdAt: tx.clock.now() }));
+  await tx.db.insert(notices).values(rows);
+  const loudIds = rows.flatMap(({ id, quiet }) => (quiet ? [] : id));
+  const loud = await withReaders(tx, loudIds);
+  for (const { notice, user, companyName } of loud) {
+    await announce(tx, [user.id], 'notice', noticeSchema.parse(toNotice(notice, companyName, user)));
+  }
+  const mailedIds = loud.flatMap(({ notice, user }) => (wantsMail(user) ? notice.id : []));
+  for (const id of mailedIds) await queueMail(tx, noticeMail, id);
 }
 
 export async function listNotices(
@@ -128,8 +121,8 @@ export async function readNotices(
 }
 
 /** For a recruiter who can no longer open what the notices lead to. */
-export async function dropNotices({ db }: Context, userId: string, applicationId?: string): Promise<void> {
+export async function dropNotices({ db }: Context, userId: string, applicationIds?: string[]): Promise<void> {
   await db
     .delete(notices)
-    .where(and(eq(notices.userId, userId), applicationId ? eq(notices.applicationId, applicationId) : undefined));
+    .where(and(eq(notices.userId, userId), applicationIds && inArray(notices.applicationId, applicationIds)));
 }

@@ -15,6 +15,7 @@ import { postings } from '../postings/tables';
 import { fullName, profileOf } from '../profiles/profiles';
 import { profiles } from '../profiles/tables';
 import { lockUser } from '../users/lock';
+import { users } from '../users/tables';
 import { candidateBehind, initialsOf } from './anonymity';
 import { inquiries, type InquiryRow } from './tables';
 
@@ -61,9 +62,15 @@ export function sendInquiry(context: Context, member: Member, input: Received<'s
     const { id: companyId, talentKey } = await requireGoodStanding(tx, member);
     const candidateId = candidateBehind(talentKey, input.candidateId) ?? '';
     const isOpen = and(eq(profiles.userId, candidateId), profiles.openToOpportunities);
-    found(await db.select({ id: profiles.userId }).from(profiles).where(isOpen));
     // The lock keeps an answer from slipping in between the check for a refusal and the new inquiry.
-    await lockUser(tx, candidateId);
+    found(
+      await db
+        .select({ id: users.id })
+        .from(users)
+        .innerJoin(profiles, eq(profiles.userId, users.id))
+        .where(isOpen)
+        .for('no key update', { of: users })
+    );
 
     const postingTitle = await titleOf(
       tx,
@@ -90,13 +97,8 @@ export function sendInquiry(context: Context, member: Member, input: Received<'s
       .returning();
     await announceInquiry(tx, found(inserted, 'inquiry_pending'));
     await spend(tx, rates.inquiries, member.id);
-    await notify(tx, candidateId, 'inquiry_received', {
-      companyId,
-      candidateId,
-      candidateName: null,
-      postingTitle,
-      inquiryId: row.id,
-    });
+    const topic = { companyId, candidateId, postingTitle, inquiryId: row.id };
+    await notify(tx, [{ ...topic, userId: candidateId, kind: 'inquiry_received' }]);
     return row.id;
   });
 }
@@ -127,7 +129,8 @@ export function answerInquiry(
     if (accept) await startConversation(tx, { ...topic, recruiterId });
     const profile = await profileOf(tx, candidateId);
     const candidateName = accept ? fullName(profile) || displayName : initialsOf({ ...profile, displayName });
-    await notify(tx, recruiterId, accept ? 'inquiry_accepted' : 'inquiry_declined', { ...topic, candidateName });
+    const kind = accept ? 'inquiry_accepted' : 'inquiry_declined';
+    if (recruiterId) await notify(tx, [{ ...topic, userId: recruiterId, kind, candidateName }]);
     await announceInquiry(tx, inquiry);
   });
 }

@@ -3,7 +3,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { simpleParser } from 'mailparser';
-import { signUp, type Recruiter } from './people';
+import { signUp, type Person, type Recruiter } from './people';
 
 type Server = { url: string; dataDir: string; runJobs?(): Promise<void> };
 
@@ -12,7 +12,8 @@ export async function mailsTo(server: Server, address: string): Promise<{ subjec
   await server.runJobs?.();
   const folder = join(server.dataDir, 'outbox');
   const names = existsSync(folder) ? (await readdir(folder)).filter((name) => name.endsWith('.eml')).sort() : [];
-  const mails = await Promise.all(names.map(async (name) => simpleParser(await readFile(join(folder, name)))));
+  const files = await Promise.all(names.map((name) => readFile(join(folder, name))));
+  const mails = await Promise.all(files.filter((file) => file.includes(address)).map((file) => simpleParser(file)));
   return mails.filter(({ to }) => to.text === address);
 }
 
@@ -28,6 +29,11 @@ export async function mailed(server: Server, address: string, pattern: RegExp): 
 
 export const TOKEN = /(?<=#token=)[\w-]+/;
 export const CODE = /\b\d{6}\b/;
+
+/** Confirms an address with its mailed code, so that notices are mailed to it. */
+export async function confirmAddress(server: Server, person: Person): Promise<void> {
+  await person.ok('confirmEmail', { body: { code: await mailed(server, person.email, CODE) } });
+}
 
 /** A recruiter who has joined by `admin`'s mailed invitation. */
 export async function newColleague(server: Server, admin: Recruiter, account: object = {}): Promise<Recruiter> {
