@@ -46,12 +46,16 @@ export const id = z.string().regex(/^[\w-]{1,64}$/);
 export const token = z.string().regex(/^[\w-]{1,128}$/);
 export const byId = z.object({ id });
 
+/** Unlike zod's own pattern, this takes a domain with umlauts, as many German firms have. */
+const EMAIL = /^[\w'+-]+(\.[\w'+-]+)*@([a-z\dß-öø-ÿ][a-z\dß-öø-ÿ-]*\.)+[a-z]{2,}$/;
+
 export const email = z
   .string()
   .trim()
   .toLowerCase()
+  .normalize()
   .max(limits.email)
-  .pipe(z.email(fault('email')));
+  .pipe(z.email({ pattern: EMAIL, ...fault('email') }));
 export const password = z.string().normalize().min(limits.passwordMin).max(limits.passwordMax);
 
 /** `example.org` means `https://example.org`. */
@@ -101,11 +105,16 @@ export const flag = z.preprocess(
 
 /** A comma-separated list in a query string. */
 export function commaList<S extends z.ZodType<unknown, string>>(item: S): z.ZodType<z.output<S>[], string> {
+  const list = z.array(item);
   return z
     .string()
     .max(500)
-    .transform((value) => value.split(',').flatMap((part) => part.trim() || []))
-    .pipe(z.array(item) as z.ZodType<z.output<S>[], string[]>);
+    .transform((value, context) => {
+      const { data, error } = list.safeParse(value.split(',').flatMap((part) => part.trim() || []));
+      // The fault is the parameter's, not that of a place in it.
+      for (const issue of error?.issues ?? []) context.addIssue({ ...issue, path: [] });
+      return data ?? z.NEVER;
+    });
 }
 
 export const pageQuery = z.object({

@@ -20,6 +20,8 @@ export const experienceInput = z
   })
   .refine(inOrder, orderFault);
 
+const distinct = <T>(items: T[]): T[] => [...new Set(items)];
+
 export const profileInput = z
   .object({
     firstName: field.text(limits.name),
@@ -31,8 +33,8 @@ export const profileInput = z
     education: z.array(educationInput).max(limits.profileEntries),
     experience: z.array(experienceInput).max(limits.profileEntries),
     languages: field.languageSkills,
-    desiredTypes: z.array(z.enum(employmentTypes)).max(employmentTypes.length),
-    desiredIndustries: z.array(z.enum(industries)).max(industries.length),
+    desiredTypes: z.array(z.enum(employmentTypes)).max(employmentTypes.length).overwrite(distinct),
+    desiredIndustries: z.array(z.enum(industries)).max(industries.length).overwrite(distinct),
     openToOpportunities: z.boolean(),
   })
   .partial();

@@ -38,7 +38,7 @@ export const inquiry = z.object({
   candidate: z
     .object({ profile: sharedProfile, documents: z.array(documentRecord) })
     .optional()
-    .describe('For the recruiter, once accepted; the documents are those sent in the chat'),
+    .describe('For the recruiter, from acceptance until the chat is ended; the documents are those sent in the chat'),
 });
 export type Inquiry = z.infer<typeof inquiry>;
 

@@ -13,6 +13,7 @@ export const errors = {
   forbidden: [403, 'This account may not do that.', 'Dieses Konto darf das nicht.'],
   company_required: [403, 'Create or join a company first.', 'Bitte zuerst ein Unternehmen anlegen oder einem beitreten.'],
   approval_pending: [403, 'This needs a confirmed e-mail address and an approved company.', 'Dafür muss die E-Mail-Adresse bestätigt und das Unternehmen freigeschaltet sein.'],
+  email_unconfirmed: [403, 'Confirm your e-mail address first.', 'Bitte zuerst die E-Mail-Adresse bestätigen.'],
   company_suspended: [403, 'This company is suspended.', 'Dieses Unternehmen ist gesperrt.'],
   not_public: [403, 'This server is a trial for its own network. To go public, set PUBLIC_URL.', 'Dieser Server ist ein Probebetrieb für das eigene Netz. Für den öffentlichen Betrieb bitte PUBLIC_URL setzen.'],
   not_found: [404, 'This does not exist, or no longer does.', 'Das gibt es nicht oder nicht mehr.'],

@@ -127,7 +127,6 @@ test('a private note never reaches the candidate, not even as an event', async (
 
   const { review } = await recruiter.ok('moveApplication', { id, body: { status: 'in_review' } });
   expect(review.notes).toEqual([note]);
-  // The acknowledgement comes after every event that was sent before it.
-  await socket.emitWithAck('join', 'none');
+  await socket.caughtUp();
   expect(socket.heard('changed')).toEqual([{ topic: 'application', id }]);
 });

@@ -2,16 +2,12 @@ import { describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '../platform/clock';
 import { advance, applyTo, newCandidate, newRecruiter, publish } from '../testing/people';
 import { testServer } from '../testing/server';
-import { connect } from '../testing/socket';
+import { chatAbout, write } from '../testing/socket';
 import { applicationIn, noticeKinds, story } from './testing/scenes';
 
 const server = await testServer();
 
-async function writeInChat(sender, applicationId) {
-  const { id } = await sender.ok('openConversation', { body: { applicationId } });
-  const ack = await (await connect(sender)).emitWithAck('message:send', { conversationId: id, text: 'Guten Tag' });
-  expect(ack.ok).toBe(true);
-}
+const writeInChat = async (sender, applicationId) => write(sender, await chatAbout(sender, applicationId));
 
 describe('reminders', () => {
   test('after 10 silent days a candidate may send one reminder for each status', async () => {

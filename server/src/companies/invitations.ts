@@ -9,9 +9,10 @@ import type { Job } from '../platform/jobs';
 import { queueMail, type MailKind } from '../platform/outbox';
 import { spend } from '../platform/rate-limit';
 import { rates } from '../platform/rates';
-import { say, type Reader } from '../users/mail';
+import { findUser, say, type Reader } from '../users/mail';
 import { users } from '../users/tables';
 import { companyRefColumns, toCompanyRef } from './refs';
+import { refuseIfSuspended } from './standing';
 import { companies, invitations, recruiters } from './tables';
 import { announceToTeam, joinCompany, lockTeam } from './team';
 
@@ -52,6 +53,10 @@ export const invitationMail: MailKind = {
 export function invite(context: Context, admin: Member, email: string, locale: Locale): Promise<Invitation> {
   const { companyId } = admin.membership;
   return transact(context, async (tx) => {
+    // An invitation mails a name of the sender's choice to any address.
+    await refuseIfSuspended(tx, admin);
+    if (tx.settings.isPublic && !(await findUser(tx, admin.id))?.emailConfirmed)
+      throw new ApiError('email_unconfirmed');
     await spend(tx, rates.invitations, companyId);
     const [colleague] = await tx.db
       .select({ id: users.id })

@@ -1,9 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { endSessionsOf } from '../accounts/sessions';
 import { eraseApplicant } from '../applications/upheavals';
+import { keptOnlyFor } from '../chat/attachments';
 import { leaveChats } from '../chat/conversations';
 import { invitations } from '../companies/tables';
-import { eraseDocumentsOf } from '../documents/documents';
+import { eraseDocuments } from '../documents/documents';
+import { documents } from '../documents/tables';
 import type { Actor } from '../platform/caller';
 import { afterCommit, transact, type Context } from '../platform/context';
 import { eraseMailOf } from '../platform/mail';
@@ -23,8 +25,9 @@ export function deleteAccount(context: Context, actor: Actor): Promise<void> {
       await eraseApplicant(tx, actor);
       await expireWhere(tx, eq(inquiries.candidateId, id));
       await leaveChats(tx, actor);
+      await eraseDocuments(tx, keptOnlyFor(tx, id));
     }
-    await eraseDocumentsOf(tx, id);
+    await eraseDocuments(tx, eq(documents.ownerId, id));
     await endSessionsOf(tx, id);
     await tx.db.delete(invitations).where(eq(invitations.email, user.email));
     await tx.db.delete(users).where(eq(users.id, id));

@@ -75,7 +75,7 @@ export async function markSent(tx: Context, ownerId: string, ids: string[], fiel
   return rows;
 }
 
-async function erase(tx: Context, condition: SQL | undefined): Promise<void> {
+export async function eraseDocuments(tx: Context, condition: SQL | undefined): Promise<void> {
   const erased = await tx.db.delete(documents).where(condition).returning({ id: documents.id });
   await discardFiles(
     tx,
@@ -92,9 +92,6 @@ export function removeDocument(context: Context, ownerId: string, id: string): P
         .where(and(listedOf(ownerId), eq(documents.id, id)))
         .returning()
     );
-    await erase(tx, and(eq(documents.id, id), not(documents.sent)));
+    await eraseDocuments(tx, and(eq(documents.id, id), not(documents.sent)));
   });
 }
-
-export const eraseDocumentsOf = (tx: Context, ownerId: string): Promise<void> =>
-  erase(tx, eq(documents.ownerId, ownerId));

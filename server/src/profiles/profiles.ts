@@ -31,8 +31,9 @@ export async function changeProfile(
   if (!Object.keys(change).length) return;
   await transact(context, async (tx) => {
     const saved = found(await tx.db.update(profiles).set(change).where(eq(profiles.userId, userId)).returning());
-    if (saved.openToOpportunities && thisYear - (saved.birthYear ?? 0) < limits.talentMinAge) {
-      throw invalid('openToOpportunities', 'too_young');
-    }
+    if (!saved.openToOpportunities || thisYear - (saved.birthYear ?? 0) >= limits.talentMinAge) return;
+    if (change.openToOpportunities) throw invalid('openToOpportunities', 'too_young');
+    // Refusing a true birth year would leave a child in Talent Search.
+    await tx.db.update(profiles).set({ openToOpportunities: false }).where(eq(profiles.userId, userId));
   });
 }

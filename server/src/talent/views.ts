@@ -1,11 +1,11 @@
 import type { Inquiry, Page } from '@nahstelle/contract';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { conversations, messages } from '../chat/tables';
+import { sentInChats } from '../chat/attachments';
+import { conversations } from '../chat/tables';
 import { companyRefColumns, toCompanyRef } from '../companies/refs';
 import { companies, recruiters } from '../companies/tables';
 import { contactColumns } from '../companies/team';
-import { documents, type DocumentRow } from '../documents/tables';
 import type { Actor } from '../platform/caller';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
@@ -17,15 +17,6 @@ import { aliasOf, initialsOf } from './anonymity';
 import { inquiries } from './tables';
 
 const candidate = alias(users, 'candidate');
-
-function sentInChats({ db }: Context, ids: string[]): Promise<{ conversationId: string; document: DocumentRow }[]> {
-  return db
-    .selectDistinct({ conversationId: messages.conversationId, document: documents })
-    .from(messages)
-    .innerJoin(documents, eq(documents.id, messages.documentId))
-    .where(inArray(messages.conversationId, ids))
-    .orderBy(documents.uploadedAt);
-}
 
 async function findInquiries(
   context: Context,
@@ -45,6 +36,7 @@ async function findInquiries(
       displayName: candidate.displayName,
       postingTitle: postings.title,
       conversationId: conversations.id,
+      ended: conversations.ended,
     })
     .from(inquiries)
     .innerJoin(recruiters, eq(recruiters.userId, inquiries.recruiterId))
@@ -64,7 +56,7 @@ async function findInquiries(
         rows.flatMap((row) => row.conversationId ?? [])
       );
 
-  return rows.map(({ inquiry, company, talentKey, profile, displayName, ...row }) => {
+  return rows.map(({ inquiry, company, talentKey, profile, displayName, ended, ...row }) => {
     const documents = sent.flatMap(({ conversationId, document }) =>
       conversationId === row.conversationId && document.ownerId === inquiry.candidateId ? document : []
     );
@@ -74,7 +66,7 @@ async function findInquiries(
       company: toCompanyRef(company),
       candidateId: isCandidate ? inquiry.candidateId : aliasOf(talentKey, inquiry.candidateId),
       initials: initialsOf({ ...profile, displayName }),
-      candidate: !isCandidate && inquiry.state === 'accepted' ? { profile, documents } : undefined,
+      candidate: !isCandidate && inquiry.state === 'accepted' && !ended ? { profile, documents } : undefined,
     };
   });
 }

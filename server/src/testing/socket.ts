@@ -8,5 +8,18 @@ export async function connect({ url, token }: Client) {
   socket.onAny((name, payload) => events.push([name, payload]));
   await new Promise<void>((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
   const heard = (event: string): any[] => events.filter(([name]) => name === event).map(([, payload]) => payload);
-  return Object.assign(socket, { heard });
+  /** Resolves once every event that the server has sent so far has arrived. */
+  const caughtUp = async (): Promise<void> => void (await socket.emitWithAck('join', 'none'));
+  return Object.assign(socket, { heard, caughtUp });
+}
+
+/** Sends one message on a socket of its own, and returns the acknowledgement. */
+export async function write(sender: Client, conversationId: string, text = 'Guten Tag', fields: object = {}) {
+  const socket = await connect(sender);
+  return socket.emitWithAck('message:send', { conversationId, text, ...fields }).finally(() => socket.close());
+}
+
+/** The id of an application's chat. */
+export async function chatAbout(opener: Client, applicationId: string): Promise<string> {
+  return (await opener.ok('openConversation', { body: { applicationId } })).id;
 }
