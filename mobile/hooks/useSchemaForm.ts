@@ -10,7 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { ZodType } from 'zod';
-import { AppError, knownError, messageOf } from '@/services/errors';
+import { AppError, messageOf } from '@/services/errors';
 import { useText } from './useText';
 
 export type Form<Values extends FieldValues, Parsed = Values> = UseFormReturn<Values, unknown, Parsed> & {
@@ -40,8 +40,8 @@ export function useSchemaForm<Values extends FieldValues, Parsed>(
   const showRefusal = (error: unknown): void => {
     const faults = Object.entries(error instanceof AppError ? error.fields : {});
     const own = faults.filter(([path]) => get(form.getValues(), path) !== undefined);
-    for (const [path, message] of own) form.setError(path as Path<Values>, { message }, { shouldFocus: true });
-    form.setError('root', { message: own.length ? knownError('invalid_input').message : messageOf(error) });
+    own.forEach(([path, message], index) => form.setError(path as Path<Values>, { message }, { shouldFocus: !index }));
+    if (!own.length) form.setError('root', { message: messageOf(error) });
   };
 
   const submit = (send: (parsed: Parsed) => unknown) => (): void => {

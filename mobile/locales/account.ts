@@ -23,6 +23,8 @@ export const auth = {
   name: ['First and last name', 'Vor- und Nachname'],
   email: ['E-mail', 'E-Mail'],
   password: ['Password', 'Passwort'],
+  showTyped: ['Show what is typed', 'Eingabe anzeigen'],
+  hideTyped: ['Hide what is typed', 'Eingabe verbergen'],
   passwordHint: ['At least %{count} characters', 'Mindestens %{count} Zeichen'],
   stay: ['Stay signed in', 'Angemeldet bleiben'],
   stayHint: ['Not on a shared computer', 'Nicht an geteilten Computern'],

@@ -10,5 +10,6 @@ export const passwordEntry: TextInputProps = {
   secureTextEntry: true,
   autoComplete: 'current-password',
   autoCapitalize: 'none',
+  autoCorrect: false,
 };
 export const newPasswordEntry: TextInputProps = { ...passwordEntry, autoComplete: 'new-password' };

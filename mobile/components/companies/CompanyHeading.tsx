@@ -38,7 +38,8 @@ export function CompanyHeading({
             alignSelf: 'flex-start',
             maxWidth: '100%',
             minHeight: sizes.touch,
-            marginTop: -4,
+            paddingVertical: 10,
+            marginTop: -6,
             marginBottom: -10,
           }}
         >

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import type { Option } from '@/components/ui/Segmented';
+import { useText } from '@/hooks/useText';
 import { toggled } from '@/utils/filters';
 import { Field, type FieldProps } from './Field';
 
@@ -15,13 +16,18 @@ export interface OneOfProps<T> extends FieldProps {
   options: Option<T>[];
   value: T | undefined;
   onChange: (value: T) => void;
+  /** Shows only this many options, and the chosen one, until the rest are asked for. */
+  most?: number;
 }
 
-export function OneOf<T>({ options, value, onChange, ...field }: OneOfProps<T>): ReactNode {
+export function OneOf<T>({ options, value, onChange, most = Infinity, ...field }: OneOfProps<T>): ReactNode {
+  const { t } = useText();
+  const [showAll, setShowAll] = useState(false);
+  const shown = options.filter((option, index) => showAll || index < most || option.value === value);
   return (
     <Field {...field}>
       <View role="radiogroup" aria-label={field.label} style={chips}>
-        {options.map((option) => (
+        {shown.map((option) => (
           <Chip
             key={String(option.value)}
             role="radio"
@@ -30,6 +36,9 @@ export function OneOf<T>({ options, value, onChange, ...field }: OneOfProps<T>):
             onPress={() => onChange(option.value)}
           />
         ))}
+        {shown.length < options.length && (
+          <Chip icon="ellipsis-horizontal" label={t('common.more')} onPress={() => setShowAll(true)} />
+        )}
       </View>
     </Field>
   );

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-import type { TextStyle } from 'react-native';
-import { Column } from '@/components/ui/Layout';
+import type { ReactNode, Ref } from 'react';
+import { View, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { textSize } from '@/constants/textSize';
 import { fonts, sizes } from '@/constants/theme';
@@ -12,24 +11,34 @@ export interface FieldProps {
   error?: string;
   /** Shares a row with other fields. */
   grow?: boolean;
+  /** The whole field, for scrolling to it. */
+  frameRef?: Ref<View>;
 }
 
 /** The label above a control, and its fault or hint below. */
-export function Field({ label, hint, error, grow, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  grow,
+  frameRef,
+  noteId,
+  children,
+}: FieldProps & { noteId?: string; children: ReactNode }): ReactNode {
   return (
-    <Column gap={6} style={grow && { flexGrow: 1, flexBasis: 130 }}>
+    <View ref={frameRef} collapsable={false} style={[{ gap: 6 }, grow && { flexGrow: 1, flexBasis: textSize(130) }]}>
       <Text weight="bold">{label}</Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" tone="danger" weight="medium">
+        <Text id={noteId} role="alert" aria-live="polite" tone="danger" weight="medium">
           {error}
         </Text>
       ) : hint ? (
-        <Text variant="meta" tone="quiet">
+        <Text id={noteId} variant="meta" tone="quiet">
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 

@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Layout';
+import { useHoldScreen } from '@/hooks/useLeaveGuard';
 import type { Form } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import { FormError } from './fields';
@@ -16,7 +17,8 @@ interface FormDialogProps<Values extends FieldValues, Parsed> {
   /** The dialog closes when this succeeds, and shows the reason when it fails. */
   send: (parsed: Parsed) => unknown;
   onClose: () => void;
-  children: ReactNode;
+  /** As a function, it gets the action, for a field whose Enter key sends. */
+  children: ReactNode | ((submit: () => void) => ReactNode);
 }
 
 export function FormDialog<V extends FieldValues, P>({
@@ -35,6 +37,7 @@ export function FormDialog<V extends FieldValues, P>({
     await send(parsed);
     onClose();
   });
+  useHoldScreen(isDirty && !isSubmitting, () => setLeaving(true));
   const leave = (): void => (isDirty ? setLeaving(true) : onClose());
   const footer = leaving ? (
     <>
@@ -55,7 +58,7 @@ export function FormDialog<V extends FieldValues, P>({
   );
   return (
     <Dialog title={title} onClose={leave} footer={footer}>
-      {children}
+      {typeof children === 'function' ? children(submit) : children}
     </Dialog>
   );
 }

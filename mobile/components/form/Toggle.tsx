@@ -40,7 +40,7 @@ export function Toggle({ label, hint, value, onChange, role = 'switch' }: Toggle
       </Column>
       {role === 'switch' && (
         <View style={[styles.track, value && styles.on]}>
-          <View style={styles.knob} />
+          <View style={[styles.knob, value && styles.knobOn]} />
         </View>
       )}
     </Touchable>
@@ -49,7 +49,16 @@ export function Toggle({ label, hint, value, onChange, role = 'switch' }: Toggle
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: sizes.touch },
-  track: { width: 48, padding: 3, borderRadius: 14, backgroundColor: colors.quiet, alignItems: 'flex-start' },
-  on: { backgroundColor: colors.mark, alignItems: 'flex-end' },
-  knob: { width: 22, height: 22, borderRadius: 11, backgroundColor: palettes.light.card },
+  track: {
+    width: 48,
+    padding: 1,
+    borderRadius: 14,
+    borderWidth: 2,
+    borderColor: colors.quiet,
+    backgroundColor: colors.quietTint,
+    alignItems: 'flex-start',
+  },
+  on: { borderColor: colors.accent, backgroundColor: colors.accent, alignItems: 'flex-end' },
+  knob: { width: 16, height: 16, margin: 3, borderRadius: 11, backgroundColor: colors.quiet },
+  knobOn: { width: 22, height: 22, margin: 0, backgroundColor: palettes.light.card },
 }));

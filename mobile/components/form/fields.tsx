@@ -1,13 +1,22 @@
 import type { LanguageLevel } from '@nahstelle/contract';
-import type { ReactNode } from 'react';
-import { useController, useFormState, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { use, useImperativeHandle, useRef, type ReactNode, type RefObject } from 'react';
+import {
+  useController,
+  useFormState,
+  type Control,
+  type FieldValues,
+  type Path,
+  type PathValue,
+} from 'react-hook-form';
+import type { TextInput, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import type { Option } from '@/components/ui/Segmented';
 import { useText } from '@/hooks/useText';
 import { knownError } from '@/services/errors';
-import { OneOf, SomeOf } from './Choices';
+import { OneOf, SomeOf, type OneOfProps } from './Choices';
 import { DateInput, type DateInputProps } from './DateInput';
 import type { FieldProps } from './Field';
+import { RevealField } from './FormScroll';
 import { LanguagePicker } from './LanguagePicker';
 import { TextEntry, type TextEntryProps } from './TextEntry';
 import { Toggle } from './Toggle';
@@ -18,20 +27,32 @@ export interface InForm<Values extends FieldValues, Parsed> {
 }
 type Bound<Values extends FieldValues, Parsed> = InForm<Values, Parsed> & { name: Path<Values> };
 
-export function TextField<V extends FieldValues, P>({ form, name, ...entry }: Bound<V, P> & TextEntryProps): ReactNode {
+type Binding<Value> = Pick<FieldProps, 'error' | 'frameRef'> & { value: Value; onChange: (value: unknown) => void };
+
+/** A control's props for one field. When that field has the form's first fault, it comes into view and `input` gets the cursor. */
+export function useField<V extends FieldValues, P, Name extends Path<V>>(
+  form: InForm<V, P>['form'],
+  name: Name,
+  input?: RefObject<TextInput | null>
+): Binding<PathValue<V, Name>> {
   const { field, fieldState } = useController({ control: form.control, name });
+  const frameRef = useRef<View>(null);
+  const reveal = use(RevealField);
+  useImperativeHandle(field.ref, () => ({
+    focus() {
+      input?.current?.focus();
+      if (frameRef.current) reveal(frameRef.current);
+    },
+  }));
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message, frameRef };
+}
+
+export function TextField<V extends FieldValues, P>({ form, name, ...entry }: Bound<V, P> & TextEntryProps): ReactNode {
+  const input = useRef<TextInput>(null);
+  const { value, onChange, ...field } = useField(form, name, input);
   const { locale } = useText();
-  const value: unknown = field.value;
   const text = typeof value === 'number' && locale === 'de' ? String(value).replace('.', ',') : String(value ?? '');
-  return (
-    <TextEntry
-      ref={field.ref}
-      value={text}
-      onChangeText={field.onChange}
-      error={fieldState.error?.message}
-      {...entry}
-    />
-  );
+  return <TextEntry ref={input} value={text} onChangeText={onChange} {...field} {...entry} />;
 }
 
 export function DateField<V extends FieldValues, P>({
@@ -39,17 +60,16 @@ export function DateField<V extends FieldValues, P>({
   name,
   ...input
 }: Bound<V, P> & Omit<DateInputProps, 'value' | 'onChange'>): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
-  return <DateInput value={field.value ?? ''} onChange={field.onChange} error={fieldState.error?.message} {...input} />;
+  const field = useField(form, name);
+  return <DateInput {...field} value={field.value ?? ''} {...input} />;
 }
 
 export function OneOfField<V extends FieldValues, P, T>({
   form,
   name,
   ...choice
-}: Bound<V, P> & FieldProps & { options: Option<T>[] }): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
-  return <OneOf<T> value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...choice} />;
+}: Bound<V, P> & Omit<OneOfProps<T>, 'value' | 'onChange'>): ReactNode {
+  return <OneOf<T> {...useField(form, name)} {...choice} />;
 }
 
 export function SomeOfField<V extends FieldValues, P, T extends string>({
@@ -57,15 +77,13 @@ export function SomeOfField<V extends FieldValues, P, T extends string>({
   name,
   ...choice
 }: Bound<V, P> & FieldProps & { options: Option<T>[] }): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
-  return (
-    <SomeOf<T> value={field.value ?? []} onChange={field.onChange} error={fieldState.error?.message} {...choice} />
-  );
+  const field = useField(form, name);
+  return <SomeOf<T> {...field} value={field.value ?? []} {...choice} />;
 }
 
 export function SwitchField<V extends FieldValues, P>({ form, name, ...toggle }: Bound<V, P> & FieldProps): ReactNode {
-  const { field } = useController({ control: form.control, name });
-  return <Toggle value={Boolean(field.value)} onChange={field.onChange} {...toggle} />;
+  const { value, onChange } = useField(form, name);
+  return <Toggle value={Boolean(value)} onChange={onChange} {...toggle} />;
 }
 
 export function LanguagesField<V extends FieldValues, P>({
@@ -73,10 +91,8 @@ export function LanguagesField<V extends FieldValues, P>({
   name,
   ...picker
 }: Bound<V, P> & FieldProps & { firstLevel?: LanguageLevel }): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
-  return (
-    <LanguagePicker value={field.value ?? []} onChange={field.onChange} error={fieldState.error?.message} {...picker} />
-  );
+  const field = useField(form, name);
+  return <LanguagePicker {...field} value={field.value ?? []} {...picker} />;
 }
 
 /** Why the form was not sent, beside its button: the faulty field may be scrolled out of sight. */
