@@ -1,0 +1,6 @@
+export * from '../../server/src/testing/people';
+export * from './app';
+export * from './backend';
+export * from './device';
+export * from './map';
+export * from './user';
