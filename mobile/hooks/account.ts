@@ -41,8 +41,8 @@ export const keepAccount = (account: Account): unknown => queryClient.setQueryDa
 
 export const useConfirmEmail = (): ApiAction<'confirmEmail'> =>
   useApiAction('confirmEmail', { inForm: true, onSuccess: keepAccount });
-export const useChangeAccount = (): ApiAction<'changeAccount'> =>
-  useApiAction('changeAccount', { onSuccess: keepAccount });
+export const useChangeAccount = ({ inForm }: { inForm: boolean }): ApiAction<'changeAccount'> =>
+  useApiAction('changeAccount', { inForm, onSuccess: keepAccount });
 export const useDeleteAccount = (): ApiAction<'deleteAccount'> =>
   useApiAction('deleteAccount', { onSuccess: endSession });
 

@@ -1,5 +1,9 @@
 import {
   appLinks,
+  distanceKm,
+  type Geo,
+  type Page,
+  type RouteName,
   type OwnPosting,
   type Posting,
   type PostingInput,
@@ -7,6 +11,8 @@ import {
   type PostingSummary,
   type Sent,
 } from '@nahstelle/contract';
+import type { InfiniteData } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { call } from '@/services/api';
 import { queryClient, refresh } from '@/services/cache';
 import { shareLink } from '@/services/share';
@@ -24,10 +30,33 @@ import {
   type Loaded,
   type Paged,
 } from './api';
+import { useSearchCentre } from './places';
 import { useText } from './useText';
 
 export function usePosting(id: string | undefined): Loaded<Posting> {
   return useApiQuery('getPosting', { params: { id: id ?? '' } }, { enabled: id !== undefined, staleTime: 0 });
+}
+
+const postingLists: RouteName[] = ['searchPostings', 'listSavedPostings', 'listOwnPostings'];
+
+/** A posting from a list that is already loaded, so that a page opens at once with what its card knew. */
+export function useListedPosting(field: 'id' | 'companyId', value: string): PostingSummary | undefined {
+  return useMemo(
+    () =>
+      postingLists
+        .flatMap((name) => queryClient.getQueryCache().findAll({ queryKey: [name] }))
+        .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+        .flatMap(({ state }) => (state.data as InfiniteData<Page<PostingSummary>> | undefined)?.pages ?? [])
+        .flatMap(({ items }) => items)
+        .find((posting) => posting[field] === value),
+    [field, value]
+  );
+}
+
+/** Kilometres from where the candidate searches, if that is known. */
+export function useDistanceTo(geo: Geo | undefined): number | undefined {
+  const { centre } = useSearchCentre({ askDevice: false });
+  return useRole() !== 'recruiter' && centre && geo ? distanceKm(centre.geo, geo) : undefined;
 }
 
 export const useOwnPostings = (query: Sent<'listOwnPostings', 'query'> = {}): Paged<OwnPosting> =>
@@ -67,7 +96,7 @@ export const useDuplicatePosting = (): ApiAction<'duplicatePosting'> =>
 export const useReport = (): ApiAction<'report'> =>
   useApiAction('report', { inForm: true, outdates: ['conversation'] });
 
-export function useSharePosting(): Action<Posting, boolean> {
+export function useSharePosting(): Action<PostingSummary, boolean> {
   const { t } = useText();
   const base = useServerInfo().data?.publicUrl ?? serverUrl;
   return useAction(({ id, title, company }) => shareLink(`${title} – ${company.name}`, base + appLinks.posting(id)), {

@@ -44,8 +44,9 @@ export function useSchemaForm<Values extends FieldValues, Parsed>(
     if (!own.length) form.setError('root', { message: messageOf(error) });
   };
 
+  const { isSubmitting } = form.formState;
   const submit = (send: (parsed: Parsed) => unknown) => (): void => {
-    if (form.formState.isSubmitting) return;
+    if (isSubmitting) return;
     void form.handleSubmit(async (parsed) => {
       try {
         await send(parsed);

@@ -2,15 +2,29 @@ import type { Phrases } from './phrase';
 
 export const auth = {
   welcomeTitle: ['Apprenticeships, jobs and internships near you', 'Ausbildung, Job und Praktikum in deiner Nähe'],
-  promiseMap: ['Every posting and its company on one map', 'Alle Stellen und ihre Betriebe auf einer Karte'],
-  promiseProfile: ['One profile for every application', 'Ein Profil für alle Bewerbungen'],
-  promiseStatus: ['Always know where your application stands', 'Immer wissen, wo deine Bewerbung steht'],
+  promiseMap: ['All on one map', 'Alles auf einer Karte'],
+  promiseMapHow: [
+    'See which companies around you are looking, and for whom.',
+    'Sieh, welche Betriebe um dich herum suchen, und wen.',
+  ],
+  promiseProfile: ['One profile is enough', 'Ein Profil genügt'],
+  promiseProfileHow: [
+    'Add your résumé once, and apply straight to the contact person.',
+    'Lebenslauf einmal hochladen und direkt bei der Ansprechperson bewerben.',
+  ],
+  promiseStatus: ['Never left wondering', 'Nie im Ungewissen'],
+  promiseStatusHow: [
+    'From review to offer, you see where your application stands.',
+    'Von der Prüfung bis zum Angebot siehst du, wo deine Bewerbung steht.',
+  ],
+  picturePosting: ['Apprentice joiner · 2 km', 'Ausbildung Tischler/in · 2 km'],
   lookAround: ['Look around the map', 'Auf der Karte umsehen'],
   forCompanies: ['For companies: publish a posting', 'Für Unternehmen: Stelle ausschreiben'],
   signIn: ['Sign in', 'Anmelden'],
   signUp: ['Create account', 'Konto erstellen'],
   signInTitle: ['Welcome back', 'Willkommen zurück'],
   signUpTitle: ['New account', 'Neues Konto'],
+  almostThere: ['Almost there', 'Fast geschafft'],
   haveAccount: ['I have an account', 'Ich habe ein Konto'],
   newHere: ['I am new here', 'Ich bin neu hier'],
   neededHere: [
@@ -39,6 +53,11 @@ export const auth = {
     'If there is an account for %{email}, its link is on the way.',
     'Wenn es ein Konto für %{email} gibt, ist der Link unterwegs.',
   ],
+  linkReady: ['One tap signs this device in.', 'Nur noch ein Schritt, dann ist dieses Gerät angemeldet.'],
+  linkIncomplete: [
+    'This link is incomplete. Please open the one in the e-mail again.',
+    'Dieser Link ist unvollständig. Bitte den aus der E-Mail noch einmal öffnen.',
+  ],
   signInNow: ['Sign in now', 'Jetzt anmelden'],
   askNewLink: ['Ask for a new link', 'Neuen Link anfordern'],
   linkWorked: ['Signed in.', 'Die Anmeldung hat geklappt.'],
@@ -58,6 +77,7 @@ export const auth = {
   codeSentTo: ['The six-digit code went to %{email}.', 'Der sechsstellige Code ging an %{email}.'],
   code: ['Code', 'Code'],
   confirm: ['Confirm', 'Bestätigen'],
+  confirmed: ['The e-mail address is confirmed.', 'Die E-Mail-Adresse ist bestätigt.'],
   resendCode: ['Send a new code', 'Neuen Code senden'],
   codeResent: ['A new code is on the way.', 'Ein neuer Code ist unterwegs.'],
   sampleNotice: [
@@ -86,6 +106,7 @@ export const settings = {
   light: ['Light', 'Hell'],
   dark: ['Dark', 'Dunkel'],
   account: ['Account', 'Konto'],
+  changeName: ['Change name', 'Namen ändern'],
   signOut: ['Sign out', 'Abmelden'],
   delete: ['Delete account', 'Konto löschen'],
   deleteTitle: ['Delete the account?', 'Konto wirklich löschen?'],

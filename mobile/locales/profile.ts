@@ -14,6 +14,7 @@ export const profile = {
     'Ich bin mindestens 16. Firmen finden mich mit Initialen, Region, Abschluss, Erfahrung, Sprachen und Wünschen. Meinen Namen sehen sie erst, wenn ich eine Anfrage annehme.',
   ],
   personal: ['Personal data', 'Persönliches'],
+  name: ['Name', 'Name'],
   firstName: ['First name', 'Vorname'],
   lastName: ['Last name', 'Nachname'],
   postcode: ['Postcode', 'Postleitzahl'],
@@ -56,7 +57,7 @@ export const profile = {
   levelsHint: ['A is basic, B is independent, C is fluent.', 'A heißt Grundlagen, B selbstständig, C fließend.'],
   native: ['Native', 'Muttersprache'],
   wishes: ['What you are looking for', 'Was du suchst'],
-  desiredTypes: ['Looking for', 'Sucht'],
+  desiredTypes: ['Types of position', 'Art der Stelle'],
   desiredIndustries: ['Industries', 'Branchen'],
   noWishes: [
     'With this, "Use my profile" sets the map\'s filters for you.',

@@ -1,10 +1,9 @@
-import type { Role } from '@nahstelle/contract';
+import { loginInput, signupInput, type Role } from '@nahstelle/contract';
 import { useState, type ReactNode } from 'react';
-import { Toggle } from '@/components/form/Toggle';
 import { Column } from '@/components/ui/Layout';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import { asksToStaySignedIn } from '@/hooks/account';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import { SignInForm } from './SignInForm';
 import { SignUpForm } from './SignUpForm';
@@ -18,46 +17,46 @@ interface AuthFormProps {
   email?: string;
 }
 
-export function StaySignedIn({ value, onChange }: { value: boolean; onChange: (stay: boolean) => void }): ReactNode {
-  const { t } = useText();
-  return (
-    asksToStaySignedIn && (
-      <Toggle role="checkbox" label={t('auth.stay')} hint={t('auth.stayHint')} value={value} onChange={onChange} />
-    )
-  );
-}
-
 export function AuthForm({ intro, signUpAs, onlyRole, email = '' }: AuthFormProps): ReactNode {
   const { t } = useText();
   const [mode, setMode] = useState<'signIn' | 'signUp'>(signUpAs ? 'signUp' : 'signIn');
-  const [stay, setStay] = useState(false);
-  const staySwitch = <StaySignedIn value={stay} onChange={setStay} />;
+  const [value, onChange] = useState(false);
+  const role = onlyRole ?? signUpAs ?? 'candidate';
+  const signInForm = useSchemaForm(loginInput, { email, password: '' });
+  const signUpForm = useSchemaForm(signupInput, { role, displayName: '', email, password: '' });
+
+  // Whoever began on the wrong form does not type it all again.
+  const switchTo = (next: typeof mode): void => {
+    if (next === mode) return;
+    for (const name of ['email', 'password'] as const) {
+      if (next === 'signUp') signUpForm.setValue(name, signInForm.getValues(name));
+      else signInForm.setValue(name, signUpForm.getValues(name));
+    }
+    signInForm.clearErrors();
+    signUpForm.clearErrors();
+    setMode(next);
+  };
+
   return (
     <Column gap={20}>
       <Column gap={4}>
         <Text variant="title" heading={1}>
-          {t(mode === 'signIn' ? 'auth.signInTitle' : 'auth.signUpTitle')}
+          {t(intro ? 'auth.almostThere' : `auth.${mode}Title`)}
         </Text>
         {intro ? <Text tone="quiet">{intro}</Text> : null}
       </Column>
       <Segmented
         value={mode}
-        onChange={setMode}
+        onChange={switchTo}
         options={[
           { value: 'signIn', label: t('auth.haveAccount') },
           { value: 'signUp', label: t('auth.newHere') },
         ]}
       />
       {mode === 'signIn' ? (
-        <SignInForm email={email} stay={stay} staySwitch={staySwitch} />
+        <SignInForm form={signInForm} stay={{ value, onChange }} />
       ) : (
-        <SignUpForm
-          email={email}
-          role={onlyRole ?? signUpAs ?? 'candidate'}
-          roleIsFixed={Boolean(onlyRole)}
-          stay={stay}
-          staySwitch={staySwitch}
-        />
+        <SignUpForm form={signUpForm} stay={{ value, onChange }} roleIsFixed={Boolean(onlyRole)} />
       )}
     </Column>
   );

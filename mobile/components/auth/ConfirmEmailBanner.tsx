@@ -10,6 +10,7 @@ import { useAccount, useConfirmEmail, useResendCode } from '@/hooks/account';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import { messageOf } from '@/services/errors';
+import { showSuccess } from '@/services/toast';
 
 function CodeDialog({ email, onClose }: { email: string; onClose: () => void }): ReactNode {
   const { t } = useText();
@@ -21,14 +22,25 @@ function CodeDialog({ email, onClose }: { email: string; onClose: () => void }):
       title={t('auth.confirmTitle')}
       action={t('auth.confirm')}
       form={form}
-      send={(body) => confirmEmail.mutateAsync({ body })}
+      send={(body) => confirmEmail.mutateAsync({ body }).then(() => showSuccess(t('auth.confirmed')))}
       onClose={onClose}
     >
-      <Text>{t('auth.codeSentTo', { email })}</Text>
-      <TextField form={form} name="code" label={t('auth.code')} inputMode="numeric" autoComplete="one-time-code" />
-      {resend.isSuccess && <Banner tone="success" text={t('auth.codeResent')} />}
-      {resend.error && <Banner tone="danger" text={messageOf(resend.error)} />}
-      <Button kind="plain" label={t('auth.resendCode')} busy={resend.isPending} onPress={() => resend.mutate({})} />
+      {(submit) => (
+        <>
+          <Text>{t('auth.codeSentTo', { email })}</Text>
+          <TextField
+            form={form}
+            name="code"
+            label={t('auth.code')}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            onSubmitEditing={submit}
+          />
+          {resend.isSuccess && <Banner tone="success" text={t('auth.codeResent')} />}
+          {resend.error && <Banner tone="danger" text={messageOf(resend.error)} />}
+          <Button kind="plain" label={t('auth.resendCode')} busy={resend.isPending} onPress={() => resend.mutate({})} />
+        </>
+      )}
     </FormDialog>
   );
 }

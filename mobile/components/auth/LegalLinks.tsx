@@ -1,5 +1,5 @@
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useServerInfo } from '@/hooks/account';
@@ -12,8 +12,12 @@ export function LegalLinks(): ReactNode {
   if (!imprintUrl && !privacyUrl) return null;
   return (
     <Row wrap style={{ justifyContent: 'center' }}>
-      {imprintUrl && <Button kind="plain" label={t('settings.imprint')} onPress={() => void openURL(imprintUrl)} />}
-      {privacyUrl && <Button kind="plain" label={t('settings.privacy')} onPress={() => void openURL(privacyUrl)} />}
+      {imprintUrl && (
+        <Button kind="plain" label={t('settings.imprint')} onPress={() => void Linking.openURL(imprintUrl)} />
+      )}
+      {privacyUrl && (
+        <Button kind="plain" label={t('settings.privacy')} onPress={() => void Linking.openURL(privacyUrl)} />
+      )}
     </Row>
   );
 }

@@ -6,7 +6,7 @@ import { useSetPassword } from '@/hooks/account';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import { showSuccess } from '@/services/toast';
-import { newPasswordEntry, passwordEntry } from './keyboards';
+import { leadsOn, newPasswordEntry, passwordEntry } from './keyboards';
 
 export function PasswordDialog({ needsCurrent, onClose }: { needsCurrent: boolean; onClose: () => void }): ReactNode {
   const { t } = useText();
@@ -20,16 +20,27 @@ export function PasswordDialog({ needsCurrent, onClose }: { needsCurrent: boolea
       send={(body) => setPassword.mutateAsync({ body }).then(() => showSuccess(t('auth.passwordSet')))}
       onClose={onClose}
     >
-      {needsCurrent && (
-        <TextField form={form} name="currentPassword" label={t('auth.currentPassword')} {...passwordEntry} />
+      {(submit) => (
+        <>
+          {needsCurrent && (
+            <TextField
+              form={form}
+              name="currentPassword"
+              label={t('auth.currentPassword')}
+              {...passwordEntry}
+              {...leadsOn(form, 'password')}
+            />
+          )}
+          <TextField
+            form={form}
+            name="password"
+            label={t('auth.newPassword')}
+            hint={t('auth.passwordHint', { count: limits.passwordMin })}
+            {...newPasswordEntry}
+            onSubmitEditing={submit}
+          />
+        </>
       )}
-      <TextField
-        form={form}
-        name="password"
-        label={t('auth.newPassword')}
-        hint={t('auth.passwordHint', { count: limits.passwordMin })}
-        {...newPasswordEntry}
-      />
     </FormDialog>
   );
 }

@@ -13,17 +13,18 @@ export function SampleAccounts(): ReactNode {
   const signIn = useOpenSession('signIn', false);
   if (!accounts.length) return null;
   return (
-    <Column gap={8}>
-      <Banner tone="warning" icon="flask-outline" text={t('auth.sampleNotice')} />
-      {accounts.map(({ role, displayName, email, password }) => (
-        <LinkRow
-          key={email}
-          icon={role === 'candidate' ? 'person-outline' : 'business-outline'}
-          title={t(`auth.sample_${role}`)}
-          detail={displayName}
-          onPress={() => signIn.mutate({ body: { email, password } }, { onError: showFailure })}
-        />
-      ))}
-    </Column>
+    <Banner tone="warning" icon="flask-outline" text={t('auth.sampleNotice')}>
+      <Column gap={8} grow>
+        {accounts.map(({ role, displayName, email, password }) => (
+          <LinkRow
+            key={email}
+            icon={role === 'candidate' ? 'person-outline' : 'business-outline'}
+            title={t(`auth.sample_${role}`)}
+            detail={displayName}
+            onPress={() => signIn.isPending || signIn.mutate({ body: { email, password } }, { onError: showFailure })}
+          />
+        ))}
+      </Column>
+    </Banner>
   );
 }

@@ -1,26 +1,24 @@
-import { limits, signupInput, type Role } from '@nahstelle/contract';
+import { limits, type Received, type Sent } from '@nahstelle/contract';
 import type { ReactNode } from 'react';
 import { FormError, OneOfField, TextField } from '@/components/form/fields';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { useOpenSession } from '@/hooks/account';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import type { Form } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
-import { emailEntry, newPasswordEntry } from './keyboards';
+import { emailEntry, leadsOn, newPasswordEntry } from './keyboards';
 import { LegalLinks } from './LegalLinks';
+import { StaySignedIn, type Stay } from './StaySignedIn';
 
 interface SignUpFormProps {
-  email: string;
-  role: Role;
+  form: Form<Sent<'signUp', 'body'>, Received<'signUp', 'body'>>;
   roleIsFixed: boolean;
-  stay: boolean;
-  staySwitch: ReactNode;
+  stay: Stay;
 }
 
-export function SignUpForm({ email, role, roleIsFixed, stay, staySwitch }: SignUpFormProps): ReactNode {
+export function SignUpForm({ form, roleIsFixed, stay }: SignUpFormProps): ReactNode {
   const { t } = useText();
-  const form = useSchemaForm(signupInput, { role, displayName: '', email, password: '' });
-  const signUp = useOpenSession('signUp', stay);
+  const signUp = useOpenSession('signUp', stay.value);
   const submit = form.submit((body) => signUp.mutateAsync({ body }));
   const roleOptions = [
     { value: 'candidate', label: t('auth.asCandidate') },
@@ -29,8 +27,15 @@ export function SignUpForm({ email, role, roleIsFixed, stay, staySwitch }: SignU
   return (
     <Column gap={16}>
       {!roleIsFixed && <OneOfField form={form} name="role" label={t('auth.role')} options={roleOptions} />}
-      <TextField form={form} name="displayName" label={t('auth.name')} autoComplete="name" autoCapitalize="words" />
-      <TextField form={form} name="email" label={t('auth.email')} {...emailEntry} />
+      <TextField
+        form={form}
+        name="displayName"
+        label={t('auth.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        {...leadsOn(form, 'email')}
+      />
+      <TextField form={form} name="email" label={t('auth.email')} {...emailEntry} {...leadsOn(form, 'password')} />
       <TextField
         form={form}
         name="password"
@@ -39,9 +44,9 @@ export function SignUpForm({ email, role, roleIsFixed, stay, staySwitch }: SignU
         {...newPasswordEntry}
         onSubmitEditing={submit}
       />
-      {staySwitch}
+      <StaySignedIn {...stay} />
       <FormError form={form} />
-      <Button label={t('auth.signUp')} busy={form.formState.isSubmitting} onPress={submit} />
+      <Button label={t('auth.signUp')} busy={signUp.isPending} onPress={submit} />
       <LegalLinks />
     </Column>
   );

@@ -13,3 +13,8 @@ export const passwordEntry: TextInputProps = {
   autoCorrect: false,
 };
 export const newPasswordEntry: TextInputProps = { ...passwordEntry, autoComplete: 'new-password' };
+
+/** The return key moves on to the form's field `next`, and the keyboard stays open. */
+export function leadsOn<Name>(form: { setFocus: (name: Name) => void }, next: Name): TextInputProps {
+  return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(next) };
+}

@@ -1,20 +1,27 @@
-import type { Company } from '@nahstelle/contract';
+import type { CompanyRef } from '@nahstelle/contract';
 import type { ReactNode } from 'react';
 import { Column, Row } from '@/components/ui/Layout';
 import { LogoTile } from '@/components/ui/LogoTile';
 import { Text } from '@/components/ui/Text';
-import { useText } from '@/hooks/useText';
+import { useIsWide } from '@/hooks/useTheme';
 
-export function CompanyIdentity({ company }: { company: Company }): ReactNode {
-  const { words } = useText();
+interface CompanyIdentityProps {
+  company: CompanyRef;
+  /** Instead of the company's name. */
+  title?: string;
+  /** Below the title. */
+  children?: ReactNode;
+}
+
+export function CompanyIdentity({ company, title = company.name, children }: CompanyIdentityProps): ReactNode {
   return (
-    <Row gap={16}>
+    <Row top gap={16}>
       <LogoTile name={company.name} logoPath={company.logoPath} size={64} />
-      <Column gap={0} grow>
-        <Text variant="section" heading={2}>
-          {company.name}
+      <Column gap={2} grow style={{ minHeight: 64, justifyContent: 'center' }}>
+        <Text variant={useIsWide() ? 'title' : 'section'} heading={2}>
+          {title}
         </Text>
-        <Text tone="quiet">{words.industry[company.industry]}</Text>
+        {children}
       </Column>
     </Row>
   );

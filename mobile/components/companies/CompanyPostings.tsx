@@ -1,7 +1,7 @@
-import { employmentTypes, type Company, type EmploymentType } from '@nahstelle/contract';
+import { employmentTypes, type EmploymentType, type PostingSummary } from '@nahstelle/contract';
 import type { ReactNode } from 'react';
 import { ApplicationCard } from '@/components/applications/ApplicationCard';
-import { PostingCard } from '@/components/postings/PostingCard';
+import { MeasuredPostingCard } from '@/components/postings/PostingCard';
 import { Section } from '@/components/ui/Layout';
 import { ShortList } from '@/components/ui/ShortList';
 import { EmptyState } from '@/components/ui/States';
@@ -10,32 +10,45 @@ import { usePostingsOf } from '@/hooks/search';
 import { useText } from '@/hooks/useText';
 import { useRole } from '@/stores/session';
 
-function PostingsOfType({ companyId, type }: { companyId: string; type: EmploymentType }): ReactNode {
+interface CompanyPostingsProps {
+  companyId: string;
+  /** Unknown until the company has loaded. The lists load meanwhile, and show with it. */
+  counts: Record<EmploymentType, number> | undefined;
+}
+
+function OwnCard({ item }: { item: PostingSummary }): ReactNode {
+  return <MeasuredPostingCard item={item} atHome />;
+}
+
+function PostingsOfType({ companyId, counts, type }: CompanyPostingsProps & { type: EmploymentType }): ReactNode {
   const { words } = useText();
   const list = usePostingsOf({ companyId, types: type, limit: 10 });
+  const total = counts && (list.total ?? counts[type]);
+  if (!total) return null;
   return (
-    <Section title={list.total ? `${words.type[type]} (${list.total})` : words.type[type]}>
-      <ShortList list={list} Item={PostingCard} />
+    <Section title={`${words.type[type]} (${total})`}>
+      <ShortList list={list} Item={OwnCard} />
     </Section>
   );
 }
 
 /** The candidate's applications at a company, then its open postings by type. */
-export function CompanyPostings({ company }: { company: Company }): ReactNode {
+export function CompanyPostings({ companyId, counts }: CompanyPostingsProps): ReactNode {
   const { t } = useText();
-  const mine = useApplications({ companyId: company.id }, { enabled: useRole() === 'candidate' });
-  const types = employmentTypes.filter((type) => company.openPostings[type] > 0);
+  const mine = useApplications({ companyId }, { enabled: useRole() === 'candidate' });
   return (
     <>
-      {Boolean(mine.data?.length) && (
+      {counts && Boolean(mine.data?.length) && (
         <Section title={t('company.myApplications')}>
           <ShortList list={mine} Item={ApplicationCard} />
         </Section>
       )}
-      {types.map((type) => (
-        <PostingsOfType key={type} companyId={company.id} type={type} />
+      {employmentTypes.map((type) => (
+        <PostingsOfType key={type} companyId={companyId} counts={counts} type={type} />
       ))}
-      {!types.length && <EmptyState icon="briefcase-outline" text={t('company.noPostings')} />}
+      {counts && !Object.values(counts).some(Boolean) && (
+        <EmptyState icon="briefcase-outline" text={t('company.noPostings')} />
+      )}
     </>
   );
 }

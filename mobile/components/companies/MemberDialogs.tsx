@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useChangeMember, useHandOver, useInvite, useRemoveMember } from '@/hooks/companies';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
+import { go } from '@/navigation/go';
 import { showSuccess } from '@/services/toast';
 
 export function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -18,11 +19,22 @@ export function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
       title={t('company.invite')}
       action={t('company.sendInvitation')}
       form={form}
-      send={(body) => invite.mutateAsync({ body })}
+      send={(body) => invite.mutateAsync({ body }).then(() => showSuccess(t('company.invitationSent')))}
       onClose={onClose}
     >
-      <Text>{t('company.inviteExplanation')}</Text>
-      <TextField form={form} name="email" label={t('auth.email')} {...emailEntry} autoComplete="off" />
+      {(submit) => (
+        <>
+          <Text>{t('company.inviteExplanation')}</Text>
+          <TextField
+            form={form}
+            name="email"
+            label={t('auth.email')}
+            {...emailEntry}
+            autoComplete="off"
+            onSubmitEditing={submit}
+          />
+        </>
+      )}
     </FormDialog>
   );
 }
@@ -47,7 +59,7 @@ export function EditMemberDialog({
       send={(body) => change.mutateAsync({ params: { id: member.userId }, body })}
       onClose={onClose}
     >
-      <TextField form={form} name="jobTitle" label={t('company.jobTitle')} />
+      <TextField form={form} name="jobTitle" label={t('company.jobTitle')} hint={t('company.jobTitleHint')} />
       {byAdmin && <SwitchField form={form} name="isAdmin" label={t('company.admin')} hint={t('company.adminHint')} />}
     </FormDialog>
   );
@@ -70,11 +82,12 @@ export function SuccessorDialog({ kind, member, colleagues, onClose }: Successor
   const send = async ({ successorId }: { successorId?: string }): Promise<void> => {
     if (kind === 'handOver' && successorId) await handOver.mutateAsync({ params, body: { successorId } });
     else await remove.mutateAsync({ params, query: { successorId } });
-    showSuccess(t('common.saved'));
+    showSuccess(t(`company.${kind}Done`, { name: member.displayName }));
+    if (kind === 'leave') go.tab('Home');
   };
   return (
     <FormDialog
-      title={t(`company.${kind}`)}
+      title={t(`company.${kind}Title`, { name: member.displayName })}
       action={t(`company.${kind}`)}
       danger={kind !== 'handOver'}
       form={form}

@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
-import { Card, Column, Row, Section } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { Card, Row, Section } from '@/components/ui/Layout';
 import { useRevokeInvitation } from '@/hooks/companies';
 import { useText } from '@/hooks/useText';
 import { useUserId } from '@/stores/session';
 import { joined } from '@/utils/describe';
 import { EditMemberDialog, InviteDialog, SuccessorDialog } from './MemberDialogs';
+import { Person } from './Person';
 
 function MemberCard({ member, team, byAdmin }: { member: Member; team: Team; byAdmin: boolean }): ReactNode {
   const { t } = useText();
@@ -28,17 +28,13 @@ function MemberCard({ member, team, byAdmin }: { member: Member; team: Team; byA
   );
   return (
     <Card gap={4}>
-      <Row top spread>
-        <Column gap={0} grow>
-          <Text variant="cardTitle">{member.displayName}</Text>
-          <Text tone="quiet">
-            {joined(member.jobTitle, member.email, t('map.postings', { count: member.postings }))}
-          </Text>
-        </Column>
-        {member.isAdmin && <Badge tone="accent" label={t('company.admin')} />}
-      </Row>
+      <Person
+        name={member.displayName}
+        details={[joined(member.jobTitle, t('map.postings', { count: member.postings })), member.email]}
+        badge={member.isAdmin && <Badge tone="accent" label={t('company.admin')} />}
+      />
       {(byAdmin || isMe) && (
-        <Row wrap gap={0} style={{ marginLeft: -13, marginBottom: -10 }}>
+        <Row wrap gap={0} style={{ marginHorizontal: -13, marginBottom: -10, maxWidth: undefined }}>
           {button(t('common.edit'), 'edit')}
           {byAdmin && colleagues.length > 0 && button(t('company.handOver'), 'handOver')}
           {isMe ? button(t('company.leave'), 'leave', true) : button(t('company.remove'), 'remove', true)}

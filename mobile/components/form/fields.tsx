@@ -47,12 +47,21 @@ export function useField<V extends FieldValues, P, Name extends Path<V>>(
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message, frameRef };
 }
 
-export function TextField<V extends FieldValues, P>({ form, name, ...entry }: Bound<V, P> & TextEntryProps): ReactNode {
+/** With `blankIsZero`, the field holds a number that need not be typed when it is nought. */
+export function TextField<V extends FieldValues, P>({
+  form,
+  name,
+  blankIsZero,
+  ...entry
+}: Bound<V, P> & TextEntryProps & { blankIsZero?: boolean }): ReactNode {
   const input = useRef<TextInput>(null);
   const { value, onChange, ...field } = useField(form, name, input);
   const { locale } = useText();
   const text = typeof value === 'number' && locale === 'de' ? String(value).replace('.', ',') : String(value ?? '');
-  return <TextEntry ref={input} value={text} onChangeText={onChange} {...field} {...entry} />;
+  const typing = blankIsZero
+    ? { placeholder: '0', value: value === 0 ? '' : text, onChangeText: (typed: string) => onChange(typed.trim() || 0) }
+    : { value: text, onChangeText: onChange };
+  return <TextEntry ref={input} {...typing} {...field} {...entry} />;
 }
 
 export function DateField<V extends FieldValues, P>({

@@ -1,50 +1,45 @@
-import { isActive, type Posting } from '@nahstelle/contract';
+import { isActive, type Posting, type PostingSummary } from '@nahstelle/contract';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { statusLooks } from '@/constants/statuses';
-import { usePostingMarks, useSetSaved } from '@/hooks/postings';
+import { usePostingMarks } from '@/hooks/postings';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
-import { useRole } from '@/stores/session';
+import { SaveButton } from './SaveToggle';
 
-function SaveButton({ id }: { id: string }): ReactNode {
-  const { t } = useText();
-  const guest = useRole() === 'guest';
-  const setSaved = useSetSaved();
-  const stored = usePostingMarks()?.savedPostingIds.includes(id) ?? false;
-  const saved = setSaved.isPending ? setSaved.variables.saved : stored;
-  const toggle = (): void => (guest ? go.to('SignIn', { thenSave: id }) : setSaved.mutate({ id, saved: !saved }));
+/** Until the whole posting has loaded, `myApplication` is not known. */
+type Props = { posting: PostingSummary & Partial<Pick<Posting, 'myApplication'>> };
+
+function MainAction({ posting: { id, myApplication: mine, status, companyId } }: Props): ReactNode {
+  const { t, words } = useText();
+  const applied = usePostingMarks()?.appliedPostingIds.includes(id);
+  if (mine === undefined && applied)
+    return <Button grow icon="checkmark" label={t('posting.applied')} onPress={() => go.tab('Applications')} />;
+  if (mine && (isActive(mine.status) || status !== 'published')) {
+    return (
+      <Button
+        grow
+        icon={statusLooks[mine.status].icon}
+        label={words.status[mine.status]}
+        fullLabel={t('posting.myApplication', { status: words.status[mine.status] })}
+        onPress={() => go.to('Application', { id: mine.id })}
+      />
+    );
+  }
+  if (status !== 'published')
+    return <Button grow label={t('posting.others')} onPress={() => go.to('Company', { id: companyId })} />;
   return (
-    <Button
-      kind="outline"
-      icon={saved ? 'bookmark' : 'bookmark-outline'}
-      label={t(saved ? 'posting.saved' : 'posting.save')}
-      onPress={toggle}
-    />
+    <Button grow label={t(mine ? 'posting.applyAgain' : 'posting.apply')} onPress={() => go.to('Apply', { id })} />
   );
 }
 
 /** Save, and Apply or the status of the application already sent. */
-export function CandidateActions({ posting }: { posting: Posting }): ReactNode {
-  const { t, words } = useText();
-  const { id, myApplication: mine, status, companyId } = posting;
+export function CandidateActions({ posting }: Props): ReactNode {
   return (
     <Row wrap>
-      <SaveButton id={id} />
-      {mine && (isActive(mine.status) || status !== 'published') ? (
-        <Button
-          grow
-          icon={statusLooks[mine.status].icon}
-          label={words.status[mine.status]}
-          fullLabel={t('posting.myApplication', { status: words.status[mine.status] })}
-          onPress={() => go.to('Application', { id: mine.id })}
-        />
-      ) : status === 'published' ? (
-        <Button grow label={t(mine ? 'posting.applyAgain' : 'posting.apply')} onPress={() => go.to('Apply', { id })} />
-      ) : (
-        <Button grow label={t('posting.others')} onPress={() => go.to('Company', { id: companyId })} />
-      )}
+      <SaveButton id={posting.id} />
+      <MainAction posting={posting} />
     </Row>
   );
 }

@@ -1,104 +1,83 @@
-import { distanceKm, type Posting } from '@nahstelle/contract';
+import type { Posting } from '@nahstelle/contract';
 import type { ReactNode } from 'react';
-import { CompanyHeading } from '@/components/companies/CompanyHeading';
+import { Person } from '@/components/companies/Person';
 import { SiteMap } from '@/components/map/SiteMap';
+import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
-import { Card, Column, Section, TwoColumns } from '@/components/ui/Layout';
+import { Card, Divider, Section } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { typeIcons } from '@/constants/statuses';
-import { useSearchCentre } from '@/hooks/places';
+import { useDistanceTo } from '@/hooks/postings';
 import { useText } from '@/hooks/useText';
-import { joined, payText, responseText } from '@/utils/describe';
+import { go } from '@/navigation/go';
+import { useRole } from '@/stores/session';
+import { responseText } from '@/utils/describe';
+import { Description } from './Description';
+import { PostingFacts, type KeyFacts } from './PostingFacts';
 import { Requirements } from './Requirements';
 
+/** A posting as candidates see it. The editor's preview is made of the same parts. */
 // prettier-ignore
-export type ShownPosting = Pick<Posting,
-  'title' | 'company' | 'type' | 'industry' | 'description' | 'salaryMin' | 'salaryMax' | 'startDate' | 'remotePossible' | 'address' |
-  'requiredQualification' | 'minExperienceYears' | 'languages' | 'contact' | 'responseDays'
-> & Partial<Pick<Posting, 'geo' | 'precision' | 'publishedAt'>>;
+export type ShownPosting = KeyFacts & Partial<Pick<Posting, 'precision'>> &
+  Pick<Posting, 'description' | 'address' | 'requiredQualification' | 'minExperienceYears' | 'languages' | 'contact' | 'responseDays'>;
 
-/** A posting as candidates see it. The editor shows the same as its preview. */
-export function PostingDetails({ posting, preview }: { posting: ShownPosting; preview?: boolean }): ReactNode {
-  const texts = useText();
-  const { t, words, format } = texts;
-  const { centre } = useSearchCentre({ askDevice: false });
-  const { geo, contact, startDate, publishedAt } = posting;
-  const distance = !preview && centre && geo && format.distance(distanceKm(centre.geo, geo));
-
-  const main = (
+export function PostingText({ posting }: { posting: ShownPosting }): ReactNode {
+  const { t } = useText();
+  return (
     <>
-      <Card>
-        <Fact
-          icon={typeIcons[posting.type]}
-          label={t('posting.type')}
-          value={joined(words.type[posting.type], words.industry[posting.industry])}
-        />
-        <Fact icon="cash-outline" label={t('posting.pay')} value={payText(posting, texts) ?? t('posting.payUnknown')} />
-        <Fact
-          icon="calendar-outline"
-          label={t('posting.start')}
-          value={startDate ? format.date(startDate) : t('posting.startOpen')}
-        />
-        <Fact
-          icon="location-outline"
-          label={t('posting.place')}
-          value={joined(posting.address, distance && t('posting.away', { distance }))}
-        />
-        <Fact
-          icon="laptop-outline"
-          label={t('posting.remote')}
-          value={posting.remotePossible ? t('posting.remotePossible') : undefined}
-        />
-      </Card>
-      <Section title={t('posting.description')}>
-        <Text variant="lead" selectable>
-          {posting.description}
-        </Text>
-      </Section>
+      <PostingFacts posting={posting} />
+      {posting.description ? (
+        <Section title={t('posting.description')}>
+          <Description text={posting.description} />
+        </Section>
+      ) : null}
       <Requirements posting={posting} />
     </>
   );
-  const side = (
-    <>
-      {geo && (
-        <Column gap={6}>
-          <SiteMap pins={[geo]} />
-          {posting.precision === 'approximate' && (
-            <Text variant="meta" tone="quiet">
-              {t('posting.approximate')}
-            </Text>
-          )}
-        </Column>
-      )}
-      <Section title={t('posting.contact')}>
-        <Card>
-          <Fact
-            icon="person-outline"
-            label={contact?.jobTitle || t('posting.contactRole')}
-            value={contact?.name ?? t('posting.contactHidden')}
-          />
-          <Fact icon="time-outline" label={t('company.response')} value={responseText(posting.responseDays, texts)} />
-          <Fact
-            icon="megaphone-outline"
-            label={t('posting.publishedAt')}
-            value={publishedAt && format.date(publishedAt)}
-          />
-        </Card>
-      </Section>
-    </>
-  );
+}
+
+export function Workplace({ posting: { geo, address, precision } }: { posting: ShownPosting }): ReactNode {
+  const { t, format } = useText();
+  const km = useDistanceTo(geo);
+  if (!geo) return null;
   return (
-    <Column gap={24}>
-      <CompanyHeading company={posting.company} title={posting.title} linked={!preview} />
-      {preview ? (
-        [main, side].map((part, index) => (
-          <Column key={index} gap={24}>
-            {part}
-          </Column>
-        ))
-      ) : (
-        <TwoColumns main={main} side={side} />
-      )}
-    </Column>
+    <Section title={t('posting.place')}>
+      <Card>
+        <Fact
+          icon="location-outline"
+          label={km === undefined ? t('posting.address') : t('posting.away', { distance: format.distance(km) })}
+          value={address}
+        />
+        <SiteMap pins={[geo]} />
+        {precision === 'approximate' && (
+          <Text variant="meta" tone="quiet">
+            {t('posting.approximate')}
+          </Text>
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+export function ContactPerson({ posting: { contact, responseDays } }: { posting: ShownPosting }): ReactNode {
+  const texts = useText();
+  const { t } = texts;
+  const guest = useRole() === 'guest';
+  // A closed posting may have outlived its team.
+  if (!contact && !guest) return null;
+  return (
+    <Section title={t('posting.contact')}>
+      <Card>
+        {contact ? (
+          <Person name={contact.name} details={[contact.jobTitle || t('posting.contactRole')]} />
+        ) : (
+          <>
+            <Fact icon="person-outline" label={t('posting.contactRole')} value={t('posting.contactHidden')} />
+            <Button small kind="outline" label={t('auth.signIn')} onPress={() => go.to('SignIn')} />
+          </>
+        )}
+        {responseDays !== null && <Divider />}
+        <Fact icon="time-outline" label={t('company.response')} value={responseText(responseDays, texts)} />
+      </Card>
+    </Section>
   );
 }

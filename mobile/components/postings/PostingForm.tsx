@@ -1,80 +1,55 @@
-import {
-  errorText,
-  postingInput,
-  type Company,
-  type Member,
-  type Posting,
-  type PostingInput,
-} from '@nahstelle/contract';
+import { postingInput, type Company, type Member, type Posting, type Site } from '@nahstelle/contract';
 import { useState, type ReactNode } from 'react';
 import { FormError } from '@/components/form/fields';
 import { Banner } from '@/components/ui/Banner';
-import { Button, IconButton } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Meta } from '@/components/ui/Fact';
+import { Card, Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/account';
 import { useMovePosting, useStorePosting } from '@/hooks/postings';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
+import { useIsWide } from '@/hooks/useTheme';
 import { go } from '@/navigation/go';
 import { hasCode } from '@/services/errors';
 import { showFailure, showSuccess } from '@/services/toast';
-import { PostingFields, type PostingValues } from './PostingFields';
+import { joined } from '@/utils/describe';
+import { blankValues, changedLabels, valuesOf } from '@/utils/postingValues';
+import { PostingFields } from './PostingFields';
 import { PostingPreview } from './PostingPreview';
 import { PublishingBlocked } from './PublishingBlocked';
 
-function valuesOf(posting: Posting): PostingValues {
-  return postingInput.parse({
-    ...posting,
-    geo: undefined,
-    contactRecruiterId: posting.contactRecruiterId ?? undefined,
-  });
-}
-
-function blankValues(company: Company, userId: string | undefined): PostingValues {
-  return {
-    title: '',
-    type: 'apprenticeship',
-    industry: company.industry,
-    description: '',
-    address: company.sites.length === 1 ? (company.sites[0]?.address ?? '') : '',
-    contactRecruiterId: userId,
-    salaryMin: null,
-    salaryMax: null,
-    startDate: null,
-    remotePossible: false,
-    requiredQualification: 'none',
-    minExperienceYears: 0,
-    languages: [],
-  };
-}
-
-/** `posting` is the newest that the server has; the form remembers which version its values came from. */
-export function PostingForm({
-  posting,
-  company,
-  members,
-}: {
+interface PostingFormProps {
+  /** The newest that the server has; the form remembers which version its values came from. */
   posting: Posting | undefined;
   company: Company;
   members: Member[];
-}): ReactNode {
-  const { t, locale } = useText();
+  sites: Site[];
+}
+
+export function PostingForm({ posting, company, members, sites }: PostingFormProps): ReactNode {
+  const { t } = useText();
+  const wide = useIsWide();
   const account = useAccount().data;
-  const form = useSchemaForm(postingInput, posting ? valuesOf(posting) : blankValues(company, account?.user.id));
-  const [version, setVersion] = useState(posting?.version ?? 0);
-  const [previewed, setPreviewed] = useState<PostingInput>();
+  const [basis, setBasis] = useState(posting);
+  const form = useSchemaForm(
+    postingInput,
+    basis ? valuesOf(basis) : blankValues(company.industry, sites, account?.user.id)
+  );
+  const [previewing, setPreviewing] = useState(false);
   const store = useStorePosting();
   const move = useMovePosting({ inForm: true });
   const { dirtyFields, isSubmitting } = form.formState;
   const allowLeaving = useLeaveGuard(Object.keys(dirtyFields).length > 0);
-  const conflict = hasCode(store.error, 'edit_conflict') && posting !== undefined;
+  const conflict = hasCode(store.error, 'edit_conflict') && posting && basis && posting.version !== basis.version;
   const canPublish = (posting?.status ?? 'draft') === 'draft' && !account?.publishingBlockedBy;
 
   const save = ({ publish }: { publish: boolean }): (() => void) =>
     form.submit(async (body) => {
-      const { id } = await store.mutateAsync({ body, editing: posting && { id: posting.id, version } });
+      const { id } = await store.mutateAsync({ body, editing: basis });
       // The draft is safe by now, and its page offers Publish again.
       if (publish)
         await move
@@ -87,12 +62,17 @@ export function PostingForm({
   /** Takes over the colleague's version, with the fields changed here laid on top or dropped. */
   const catchUp = (newest: Posting, keepDirtyValues: boolean): void => {
     form.reset(valuesOf(newest), { keepDirtyValues, keepDirty: keepDirtyValues });
-    setVersion(newest.version);
+    setBasis(newest);
     store.reset();
   };
 
   const footer = conflict ? (
-    <Banner tone="warning" text={errorText('edit_conflict', locale)}>
+    <Banner
+      tone="warning"
+      text={t('editor.conflict', {
+        fields: joined(...changedLabels(basis, posting).map((label) => t(label))) || t('editor.pin'),
+      })}
+    >
       <Button small label={t('editor.merge')} onPress={() => catchUp(posting, true)} />
       <Button small kind="outline" label={t('editor.takeTheirs')} onPress={() => catchUp(posting, false)} />
     </Banner>
@@ -103,7 +83,7 @@ export function PostingForm({
         <Button
           grow={!canPublish}
           kind={canPublish ? 'outline' : 'filled'}
-          label={t('common.save')}
+          label={t(canPublish ? 'editor.saveDraft' : 'common.save')}
           busy={isSubmitting && !canPublish}
           disabled={isSubmitting}
           onPress={save({ publish: false })}
@@ -115,17 +95,39 @@ export function PostingForm({
     </>
   );
 
+  const preview = <PostingPreview form={form} company={company} members={members} />;
   return (
     <Screen
       title={t(posting ? 'editor.edit' : 'editor.new')}
-      actions={<IconButton icon="eye-outline" label={t('editor.preview')} onPress={form.submit(setPreviewed)} />}
+      width="page"
+      actions={!wide && <Button kind="plain" label={t('editor.preview')} onPress={() => setPreviewing(true)} />}
       footer={footer}
     >
       <PublishingBlocked />
-      <PostingFields form={form} members={members} />
-      {previewed && (
-        <PostingPreview input={previewed} company={company} members={members} onClose={() => setPreviewed(undefined)} />
+      <Row top gap={32}>
+        <Column gap={24} grow>
+          <PostingFields form={form} members={members} sites={sites} />
+        </Column>
+        {wide && (
+          <Card role="region" aria-label={t('editor.preview')} gap={16} style={previewFrame}>
+            <Meta icon="eye-outline" tone="accent" text={t('editor.previewHint')} />
+            {preview}
+          </Card>
+        )}
+      </Row>
+      {previewing && (
+        <Dialog title={t('editor.preview')} onClose={() => setPreviewing(false)}>
+          {preview}
+        </Dialog>
       )}
     </Screen>
   );
 }
+
+const previewFrame = {
+  flex: 1,
+  padding: 20,
+  borderWidth: 2,
+  borderStyle: 'dashed',
+  backgroundColor: 'transparent',
+} as const;

@@ -1,47 +1,51 @@
-import type { Company, Member, PostingInput } from '@nahstelle/contract';
-import type { ReactNode } from 'react';
-import { Dialog } from '@/components/ui/Dialog';
+import { postingInput, type Company, type Member, type PostingInput } from '@nahstelle/contract';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { CompanyHeading } from '@/components/companies/CompanyHeading';
+import { Column } from '@/components/ui/Layout';
 import { useLocatedAddress } from '@/hooks/companies';
+import { useDebounced } from '@/hooks/useDebounced';
+import type { Form } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
-import { PostingDetails, type ShownPosting } from './PostingDetails';
+import type { PostingValues } from '@/utils/postingValues';
+import { TYPING_PAUSE_MS } from './AddressFields';
+import { ContactPerson, PostingText, Workplace, type ShownPosting } from './PostingDetails';
 
-const unstated = {
-  salaryMin: null,
-  salaryMax: null,
-  startDate: null,
-  remotePossible: false,
-  requiredQualification: 'none',
-  minExperienceYears: 0,
-  languages: [],
-} satisfies Partial<ShownPosting>;
-
-export function PostingPreview({
-  input,
-  company,
-  members,
-  onClose,
-}: {
-  input: PostingInput;
+interface PostingPreviewProps {
+  form: Form<PostingValues, PostingInput>;
   company: Company;
   members: Member[];
-  onClose: () => void;
-}): ReactNode {
+}
+
+/** The form's values as candidates will see them. What cannot be read yet counts as not stated. */
+export function PostingPreview({ form, company, members }: PostingPreviewProps): ReactNode {
   const { t } = useText();
-  const located = useLocatedAddress(input.address).data;
-  const contact = members.find(({ userId }) => userId === input.contactRecruiterId);
+  const values = useDeferredValue(useWatch({ control: form.control })) as PostingValues;
+  const located = useLocatedAddress(useDebounced(values.address.trim(), TYPING_PAUSE_MS)).data;
+  const contact = members.find(({ userId }) => userId === values.contactRecruiterId);
+  const { salaryMin: pay, startDate: day, minExperienceYears: years } = postingInput.shape;
   const posting: ShownPosting = {
-    ...unstated,
-    ...input,
-    company,
+    remotePossible: false,
+    requiredQualification: 'none',
+    languages: [],
+    ...values,
+    description: values.description.trim(),
+    salaryMin: pay.safeParse(values.salaryMin).data ?? null,
+    salaryMax: pay.safeParse(values.salaryMax).data ?? null,
+    startDate: day.safeParse(values.startDate).data ?? null,
+    minExperienceYears: years.safeParse(values.minExperienceYears).data ?? 0,
     responseDays: company.responseDays,
     contact: contact ? { name: contact.displayName, jobTitle: contact.jobTitle } : null,
-    address: located?.address ?? input.address,
-    geo: input.geo ?? located?.geo,
-    precision: input.geo ? 'pinned' : located?.precision,
+    place: '',
+    ...located,
+    ...(values.geo && { geo: values.geo, precision: 'pinned' }),
   };
   return (
-    <Dialog title={t('editor.preview')} onClose={onClose}>
-      <PostingDetails posting={posting} preview />
-    </Dialog>
+    <Column gap={24}>
+      <CompanyHeading company={company} title={values.title.trim() || t('editor.untitled')} linked={false} />
+      <PostingText posting={posting} />
+      <Workplace posting={posting} />
+      <ContactPerson posting={posting} />
+    </Column>
   );
 }

@@ -105,7 +105,13 @@ export function SkillsDialog({
             hint={t('profile.qualificationHint')}
             options={optionsOf(qualifications, words.qualification)}
           />
-          <TextField form={form} name="experienceYears" label={t('filters.experience_postings')} inputMode="decimal" />
+          <TextField
+            form={form}
+            name="experienceYears"
+            label={t('filters.experience_postings')}
+            blankIsZero
+            inputMode="decimal"
+          />
           <LanguagesField
             form={form}
             name="languages"

@@ -1,38 +1,35 @@
-import type { Account, User } from '@nahstelle/contract';
+import { accountChange, type Account, type User } from '@nahstelle/contract';
 import { useState, type ReactNode } from 'react';
 import { PasswordDialog } from '@/components/auth/PasswordDialog';
-import { Toggle } from '@/components/form/Toggle';
+import { Person } from '@/components/companies/Person';
+import { TextField } from '@/components/form/fields';
+import { FormDialog } from '@/components/form/FormDialog';
 import { Button } from '@/components/ui/Button';
-import { Fact } from '@/components/ui/Fact';
-import { Card, Divider, Section } from '@/components/ui/Layout';
+import { Card, Row, Section } from '@/components/ui/Layout';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { useChangeAccount, useDeleteAccount, useSignOut } from '@/hooks/account';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
 import { showSuccess } from '@/services/toast';
 import { confirm } from '@/stores/confirm';
 
-export function NotificationSettings({ user }: { user: User }): ReactNode {
+function NameDialog({ user, onClose }: { user: User; onClose: () => void }): ReactNode {
   const { t } = useText();
-  const change = useChangeAccount();
-  const { pushEnabled, emailEnabled } = { ...user, ...(change.isPending && change.variables.body) };
+  const form = useSchemaForm(accountChange, { displayName: user.displayName });
+  const change = useChangeAccount({ inForm: true });
   return (
-    <Section title={t('settings.notifications')}>
-      <Card>
-        <Toggle
-          label={t('settings.push')}
-          hint={t('settings.pushHint')}
-          value={pushEnabled}
-          onChange={(value) => change.mutate({ body: { pushEnabled: value } })}
-        />
-        <Divider />
-        <Toggle
-          label={t('settings.mail')}
-          hint={t(user.emailConfirmed ? 'settings.mailHint' : 'settings.mailUnconfirmed')}
-          value={emailEnabled}
-          onChange={(value) => change.mutate({ body: { emailEnabled: value } })}
-        />
-      </Card>
-    </Section>
+    <FormDialog
+      title={t('settings.changeName')}
+      action={t('common.save')}
+      form={form}
+      send={(body) => change.mutateAsync({ body })}
+      onClose={onClose}
+    >
+      {(submit) => (
+        <TextField form={form} name="displayName" label={t('auth.name')} autoComplete="name" onSubmitEditing={submit} />
+      )}
+    </FormDialog>
   );
 }
 
@@ -41,7 +38,8 @@ export function AccountSettings({ account }: { account: Account | undefined }): 
   const { t } = useText();
   const signOut = useSignOut();
   const deletion = useDeleteAccount();
-  const [changingPassword, setChangingPassword] = useState(false);
+  const [changing, setChanging] = useState<'name' | 'password'>();
+  const close = (): void => setChanging(undefined);
 
   const deleteAccount = async (role: User['role']): Promise<void> => {
     const question = {
@@ -58,13 +56,23 @@ export function AccountSettings({ account }: { account: Account | undefined }): 
 
   return (
     <Section title={t('settings.account')}>
-      <Card>
-        {account && <Fact icon="person-outline" label={account.user.displayName} value={account.user.email} />}
-        {account && (
-          <Button small kind="outline" label={t('auth.setPassword')} onPress={() => setChangingPassword(true)} />
-        )}
+      {account && (
+        <>
+          <Card>
+            <Person name={account.user.displayName} details={[account.user.email]} />
+          </Card>
+          {/* A candidate's name is part of the profile. */}
+          {account.user.role === 'recruiter' && (
+            <LinkRow icon="create-outline" title={t('settings.changeName')} onPress={() => setChanging('name')} />
+          )}
+          <LinkRow icon="lock-closed-outline" title={t('auth.setPassword')} onPress={() => setChanging('password')} />
+          {changing === 'name' && <NameDialog user={account.user} onClose={close} />}
+          {changing === 'password' && <PasswordDialog needsCurrent={account.hasPassword} onClose={close} />}
+        </>
+      )}
+      <Row wrap>
         <Button
-          small
+          grow
           kind="outline"
           icon="log-out-outline"
           label={t('settings.signOut')}
@@ -73,6 +81,7 @@ export function AccountSettings({ account }: { account: Account | undefined }): 
         />
         {account && (
           <Button
+            grow
             kind="plain"
             danger
             label={t('settings.delete')}
@@ -80,10 +89,7 @@ export function AccountSettings({ account }: { account: Account | undefined }): 
             onPress={() => void deleteAccount(account.user.role).catch(() => undefined)}
           />
         )}
-      </Card>
-      {changingPassword && (
-        <PasswordDialog needsCurrent={account?.hasPassword ?? true} onClose={() => setChangingPassword(false)} />
-      )}
+      </Row>
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { useCreateCompany } from '@/hooks/companies';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 
@@ -20,6 +21,7 @@ export function NewCompanyScreen(): ReactNode {
     jobTitle: '',
   });
   const create = useCreateCompany();
+  useLeaveGuard(form.formState.isDirty && !create.isSuccess);
   const footer = (
     <>
       <FormError form={form} />
@@ -35,7 +37,7 @@ export function NewCompanyScreen(): ReactNode {
       <Column gap={16}>
         <Banner icon="mail-outline" text={t('company.orInvitation')} />
         <CompanyFields form={form} />
-        <TextField form={form} name="jobTitle" label={t('company.yourJobTitle')} />
+        <TextField form={form} name="jobTitle" label={t('company.yourJobTitle')} hint={t('company.jobTitleHint')} />
       </Column>
     </Screen>
   );

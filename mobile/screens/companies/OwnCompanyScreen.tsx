@@ -1,10 +1,11 @@
 import type { Company } from '@nahstelle/contract';
 import { useState, type ReactNode } from 'react';
+import { CompanyBadges } from '@/components/companies/CompanyBadges';
 import { EditCompanyDialog } from '@/components/companies/CompanyFields';
 import { CompanyIdentity } from '@/components/companies/CompanyIdentity';
 import { TeamSection } from '@/components/companies/TeamSection';
 import { Button } from '@/components/ui/Button';
-import { Card, Column, Row } from '@/components/ui/Layout';
+import { Card, Column, Row, Section } from '@/components/ui/Layout';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
 import { Loading, WhenLoaded } from '@/components/ui/States';
@@ -32,7 +33,7 @@ function AdminActions({ company }: { company: Company }): ReactNode {
         small
         kind="outline"
         icon="image-outline"
-        label={t('company.uploadLogo')}
+        label={t(company.logoPath ? 'company.changeLogo' : 'company.uploadLogo')}
         busy={logo.isPending}
         onPress={() => logo.mutate()}
       />
@@ -46,24 +47,36 @@ export function OwnCompanyScreen(): ReactNode {
   const isAdmin = useAccount().data?.recruiter?.isAdmin ?? false;
   const team = useTeam();
   return (
-    <Screen title={t('company.yours')} onRefresh={() => refresh('account')}>
+    <Screen title={t('company.yours')} width="page" onRefresh={() => refresh('account')}>
       <WhenLoaded source={useOwnCompany()}>
         {(company) => (
           <>
-            <Column>
-              <Card>
-                <CompanyIdentity company={company} />
+            <Card>
+              <Row wrap spread gap={16} style={{ rowGap: 16 }}>
+                <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 320 }}>
+                  <CompanyIdentity company={company}>
+                    <CompanyBadges company={company} />
+                  </CompanyIdentity>
+                </Column>
                 {isAdmin && <AdminActions company={company} />}
-              </Card>
-              <LinkRow icon="megaphone-outline" title={t('home.postings')} onPress={() => go.to('OwnPostings')} />
-              <LinkRow
-                icon="eye-outline"
-                title={t('company.publicPage')}
-                onPress={() => go.to('Company', { id: company.id })}
-              />
-              <LinkRow icon="map-outline" title={t('company.seeMap')} onPress={() => go.tab('Map')} />
-            </Column>
-            {team.data ? <TeamSection team={team.data} byAdmin={isAdmin} /> : <Loading of={team} cards={1} />}
+              </Row>
+            </Card>
+            <Row top wrap gap={24} style={{ rowGap: 24 }}>
+              <Column style={{ flexGrow: 2, flexShrink: 1, flexBasis: 280 }}>
+                <Section title={t('company.presence')}>
+                  <LinkRow icon="megaphone-outline" title={t('home.postings')} onPress={() => go.to('OwnPostings')} />
+                  <LinkRow
+                    icon="eye-outline"
+                    title={t('company.publicPage')}
+                    onPress={() => go.to('Company', { id: company.id })}
+                  />
+                  <LinkRow icon="map-outline" title={t('company.seeMap')} onPress={() => go.tab('Map')} />
+                </Section>
+              </Column>
+              <Column style={{ flexGrow: 5, flexShrink: 1, flexBasis: 400 }}>
+                {team.data ? <TeamSection team={team.data} byAdmin={isAdmin} /> : <Loading of={team} cards={1} />}
+              </Column>
+            </Row>
           </>
         )}
       </WhenLoaded>

@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import { postingStatuses, type PostingStatus } from '@nahstelle/contract';
+import { useState, type ReactNode } from 'react';
 import { OwnPostingCard } from '@/components/postings/OwnPostingCard';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Layout';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
@@ -10,6 +13,20 @@ import { go } from '@/navigation/go';
 
 export function OwnPostingsScreen(): ReactNode {
   const { t } = useText();
+  const [status, setStatus] = useState<PostingStatus>();
+  const filter = (
+    <Row wrap role="radiogroup" aria-label={t('editor.status')} style={{ rowGap: 0 }}>
+      {[undefined, ...postingStatuses].map((value) => (
+        <Chip
+          key={String(value)}
+          role="radio"
+          label={t(value ? `posting.status_${value}` : 'common.all')}
+          selected={value === status}
+          onPress={() => setStatus(value)}
+        />
+      ))}
+    </Row>
+  );
   return (
     <Screen
       title={t('home.postings')}
@@ -17,9 +34,10 @@ export function OwnPostingsScreen(): ReactNode {
       footer={<Button icon="add" label={t('editor.new')} onPress={() => go.to('NewPosting')} />}
     >
       <PagedList
-        list={useOwnPostings()}
+        list={useOwnPostings({ status })}
         Item={OwnPostingCard}
-        empty={<EmptyState icon="megaphone-outline" text={t('home.noPostings')} />}
+        header={filter}
+        empty={<EmptyState icon="megaphone-outline" text={t(status ? 'editor.noneOfStatus' : 'home.noPostings')} />}
       />
     </Screen>
   );

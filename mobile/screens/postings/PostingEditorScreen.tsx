@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { PostingForm } from '@/components/postings/PostingForm';
 import { Screen } from '@/components/ui/Screen';
-import { Loading } from '@/components/ui/States';
-import { useOwnCompany, useTeam } from '@/hooks/companies';
+import { EmptyState, Loading } from '@/components/ui/States';
+import { useOwnCompany, useSites, useTeam } from '@/hooks/companies';
 import { usePosting } from '@/hooks/postings';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/routes';
@@ -13,12 +13,18 @@ export function PostingEditorScreen({ route }: ScreenProps<'NewPosting' | 'EditP
   const posting = usePosting(id);
   const company = useOwnCompany();
   const team = useTeam();
+  const sites = useSites();
   const postingReady = !id || (posting.data && posting.isFetchedAfterMount);
-  if (company.data && team.data && postingReady)
-    return <PostingForm posting={posting.data} company={company.data} members={team.data.members} />;
+  const foreign = posting.data && company.data && posting.data.companyId !== company.data.id;
+  if (company.data && team.data && sites.data && postingReady && !foreign)
+    return <PostingForm posting={posting.data} company={company.data} members={team.data.members} sites={sites.data} />;
   return (
-    <Screen title={t(id ? 'editor.edit' : 'editor.new')}>
-      <Loading of={[posting, team].find(({ error }) => error) ?? company} />
+    <Screen title={t(id ? 'editor.edit' : 'editor.new')} width="page">
+      {foreign ? (
+        <EmptyState icon="lock-closed-outline" text={t('editor.foreign')} />
+      ) : (
+        <Loading of={[posting, team, sites].find(({ error }) => error) ?? company} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PostingCard } from '@/components/postings/PostingCard';
+import { MeasuredPostingCard } from '@/components/postings/PostingCard';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -17,7 +17,7 @@ export function SavedScreen(): ReactNode {
   );
   return (
     <Screen title={t('posting.savedTitle')} holdsList>
-      <PagedList list={useSavedPostings()} Item={PostingCard} empty={empty} />
+      <PagedList list={useSavedPostings()} Item={MeasuredPostingCard} empty={empty} />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { ProfileStanding } from '@/components/profile/ProfileStanding';
 import { SkillFacts, WishFacts } from '@/components/profile/ProfileSummary';
 import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
-import { Card, Section } from '@/components/ui/Layout';
+import { Card, Section, TwoColumns } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { WhenLoaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -54,37 +54,45 @@ function Part({
 export function ProfileScreen(): ReactNode {
   const { t } = useText();
   return (
-    <Screen title={t('nav.profile')} onRefresh={() => refresh('document')}>
+    <Screen width="page" title={t('nav.profile')} onRefresh={() => refresh('document')}>
       <WhenLoaded source={useProfile()}>
         {(profile) => (
-          <>
-            <ProfileStanding profile={profile} />
-            <Part title={t('profile.personal')} profile={profile} Editor={PersonalDialog}>
-              <Fact
-                icon="person-outline"
-                label={t('apply.has_name')}
-                value={`${profile.firstName} ${profile.lastName}`.trim() || t('profile.notGiven')}
-              />
-              <Fact
-                icon="location-outline"
-                label={t('profile.postcode')}
-                value={profile.postcode ?? t('profile.notGiven')}
-              />
-              <Fact icon="gift-outline" label={t('profile.birthYear')} value={profile.birthYear?.toString()} />
-            </Part>
-            <DocumentsSection />
-            <EntrySection profile={profile} list="education" />
-            <EntrySection profile={profile} list="experience" />
-            <Part title={t('profile.skills')} profile={profile} Editor={SkillsDialog}>
-              <SkillFacts {...profile} />
-            </Part>
-            <Part title={t('profile.wishes')} profile={profile} Editor={WishesDialog}>
-              <WishFacts {...profile} />
-              {!profile.desiredTypes.length && !profile.desiredIndustries.length && (
-                <Text tone="quiet">{t('profile.noWishes')}</Text>
-              )}
-            </Part>
-          </>
+          <TwoColumns
+            main={
+              <>
+                <ProfileStanding profile={profile} />
+                <Part title={t('profile.personal')} profile={profile} Editor={PersonalDialog}>
+                  <Fact
+                    icon="person-outline"
+                    label={t('profile.name')}
+                    value={`${profile.firstName} ${profile.lastName}`.trim() || t('profile.notGiven')}
+                  />
+                  <Fact
+                    icon="location-outline"
+                    label={t('profile.postcode')}
+                    value={profile.postcode ?? t('profile.notGiven')}
+                  />
+                  <Fact icon="gift-outline" label={t('profile.birthYear')} value={profile.birthYear?.toString()} />
+                </Part>
+                <DocumentsSection />
+              </>
+            }
+            side={
+              <>
+                <EntrySection profile={profile} list="education" />
+                <EntrySection profile={profile} list="experience" />
+                <Part title={t('profile.skills')} profile={profile} Editor={SkillsDialog}>
+                  <SkillFacts {...profile} />
+                </Part>
+                <Part title={t('profile.wishes')} profile={profile} Editor={WishesDialog}>
+                  <WishFacts {...profile} />
+                  {!profile.desiredTypes.length && !profile.desiredIndustries.length && (
+                    <Text tone="quiet">{t('profile.noWishes')}</Text>
+                  )}
+                </Part>
+              </>
+            }
+          />
         )}
       </WhenLoaded>
     </Screen>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { LegalLinks } from '@/components/auth/LegalLinks';
 import { OneOf } from '@/components/form/Choices';
-import { AccountSettings, NotificationSettings } from '@/components/settings/AccountSettings';
+import { AccountSettings } from '@/components/settings/AccountSettings';
+import { NotificationSettings } from '@/components/settings/NotificationSettings';
 import { Card, Section } from '@/components/ui/Layout';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
