@@ -5,7 +5,8 @@ import { useEffect, useRef, useState } from 'react';
 import { queryClient, refresh } from '@/services/cache';
 import { replyError } from '@/services/errors';
 import { realtime } from '@/services/realtime';
-import { useUserId } from '@/stores/session';
+import { useRole, useUserId } from '@/stores/session';
+import { joined } from '@/utils/describe';
 import {
   useAction,
   useApiAction,
@@ -16,16 +17,30 @@ import {
   type Loaded,
   type Paged,
 } from './api';
+import { useListed } from './useListed';
 
 const TYPING_EVERY_MS = 2500;
 const TYPING_SHOWN_MS = 4000;
 
-export const useConversations = (): Paged<Conversation> => useApiList('listConversations', {});
-export const useConversation = (id: string): Loaded<Conversation> => useApiQuery('getConversation', { params: { id } });
+const keepConversation = (conversation: Conversation): unknown =>
+  queryClient.setQueryData(['getConversation', { params: { id: conversation.id } }], conversation);
+
+export const useConversations = (): Paged<Conversation> =>
+  useApiList('listConversations', {}, { enabled: useIsFocused() });
 export const useOpenConversation = (): ApiAction<'openConversation'> =>
-  useApiAction('openConversation', { outdates: ['conversation'] });
+  useApiAction('openConversation', { outdates: ['conversation'], onSuccess: keepConversation });
 export const useEndConversation = (): ApiAction<'endConversation'> =>
-  useApiAction('endConversation', { outdates: ['conversation'] });
+  useApiAction('endConversation', { outdates: ['conversation'], onSuccess: keepConversation });
+
+export function useConversation(id: string): { source: Loaded<Conversation>; conversation: Conversation | undefined } {
+  const source = useApiQuery('getConversation', { params: { id } });
+  return { source, conversation: useListed('listConversations', id, source) };
+}
+
+/** What a chat is about. A recruiter need not be told their own company. */
+export function useSubject(conversation: Conversation | undefined): string {
+  return joined(useRole() === 'candidate' && conversation?.company.name, conversation?.postingTitle);
+}
 
 const threadKey = (id: string): unknown[] => ['listMessages', { params: { id } }];
 

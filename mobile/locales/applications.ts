@@ -15,8 +15,17 @@ export const application = {
   turn_candidate_candidate: ['Your turn', 'Du bist dran'],
   turn_candidate_company: ["Company's turn", 'Firma ist dran'],
   turn_recruiter_company: ['Your turn', 'Sie sind dran'],
-  turn_recruiter_candidate: ["Candidate's turn", 'Wartet auf Antwort'],
-  turnBoth: ['Interview is set', 'Termin steht'],
+  turn_recruiter_candidate: ["Candidate's turn", 'Antwort offen'],
+  endedOn: ['On %{date}', 'Am %{date}'],
+  olderNews: ['Show older', 'Ältere anzeigen'],
+  decided: [
+    { one: '1 application has been decided', other: '%{count} applications have been decided' },
+    { one: '1 Bewerbung wurde entschieden', other: '%{count} Bewerbungen wurden entschieden' },
+  ],
+  movedOn: [
+    'Nothing was sent: the status has meanwhile changed to "%{status}".',
+    'Nichts gesendet: Der Status ist inzwischen „%{status}“.',
+  ],
   stage: ['Stage %{stage} of %{of}: %{status}', 'Stufe %{stage} von %{of}: %{status}'],
   stage_submitted: ['Sent', 'Gesendet'],
   stage_in_review: ['Review', 'Prüfung'],
@@ -27,7 +36,11 @@ export const application = {
   toPosting: ['View posting', 'Stelle ansehen'],
   optionalNote: ['Message (optional)', 'Nachricht (optional)'],
   remind: ['Send a friendly reminder', 'Freundlich erinnern'],
-  reminded: ['The reminder is sent.', 'Die Erinnerung ist raus.'],
+  remindFrom: [
+    'If you hear nothing, you can send a reminder from %{date}.',
+    'Hörst du nichts, kannst du ab dem %{date} nachhaken.',
+  ],
+  reminded: ['You sent a reminder on %{date}.', 'Du hast am %{date} erinnert.'],
   withdraw: ['Withdraw', 'Zurückziehen'],
   withdrawTitle: ['Withdraw the application?', 'Bewerbung zurückziehen?'],
   withdrawExplanation: [
@@ -39,10 +52,24 @@ export const application = {
     { one: 'Du hast noch 1 andere offene Bewerbung.', other: 'Du hast noch %{count} andere offene Bewerbungen.' },
   ],
   withdrawOthers: ['Withdraw the others', 'Die anderen zurückziehen'],
+  othersWithdrawn: ['Your other applications are withdrawn.', 'Deine anderen Bewerbungen sind zurückgezogen.'],
   withdrawOthersExplanation: [
     'Each company is told that you have withdrawn. This cannot be undone.',
     'Jede Firma erfährt, dass du zurückgezogen hast. Das lässt sich nicht rückgängig machen.',
   ],
+} satisfies Phrases;
+
+/** The next step in a few words, for the card of whoever has to take it. */
+export const todo = {
+  do_task: ['Complete the task', 'Aufgabe erledigen'],
+  choose_slot: ['Choose a slot', 'Termin wählen'],
+  answer_offer: ['Answer the offer', 'Angebot beantworten'],
+  attend_interview: ['Interview is set', 'Termin steht'],
+  start_review: ['To review', 'Bitte prüfen'],
+  finish_review: ['To answer', 'Bitte antworten'],
+  propose_slots: ['Needs new slots', 'Termin fehlt'],
+  decide: ['To decide', 'Bitte entscheiden'],
+  confirm_hire: ['To confirm', 'Bitte bestätigen'],
 } satisfies Phrases;
 
 export const steps = {
@@ -125,6 +152,7 @@ export const steps = {
 
 export const timeline = {
   title: ['Timeline', 'Verlauf'],
+  deleted: ['(deleted)', '(gelöscht)'],
   submitted: ['Application sent', 'Bewerbung gesendet'],
   in_review: ['Review started', 'Prüfung begonnen'],
   interview: ['Invited to an interview', 'Zum Gespräch eingeladen'],
@@ -168,6 +196,9 @@ export const apply = {
   missing_name: ['Name missing', 'Name fehlt'],
   missing_resume: ['Résumé missing', 'Lebenslauf fehlt'],
   missing_education: ['Education missing', 'Schule oder Ausbildung fehlt'],
+  hint_name: ['Your first and last name.', 'Dein Vor- und Nachname.'],
+  hint_resume: ['A PDF, or a clear photo of it.', 'Als PDF oder als gut lesbares Foto.'],
+  hint_education: ['The school that you go to now counts too.', 'Die Schule, auf die du gerade gehst, zählt auch.'],
   add_name: ['Add name', 'Namen eintragen'],
   add_education: ['Add school', 'Schule eintragen'],
   letterIntro: [
@@ -185,6 +216,7 @@ export const apply = {
     'Der Entwurf ersetzt, was jetzt im Feld steht.',
   ],
   replace: ['Replace', 'Ersetzen'],
+  letterKept: ['Your letter is kept.', 'Dein Anschreiben bleibt gespeichert.'],
   noLetter: ['No cover letter', 'Kein Anschreiben'],
   attachmentsIntro: ['Which documents go with it?', 'Welche Dokumente sollen mit?'],
   attachResume: ['Please attach a résumé.', 'Bitte häng einen Lebenslauf an.'],
@@ -215,7 +247,12 @@ export const interview = {
     { one: '1 slot proposed', other: '%{count} slots proposed' },
     { one: '1 Termin vorgeschlagen', other: '%{count} Termine vorgeschlagen' },
   ],
-  from: ['from %{date}', 'ab %{date}'],
+  inDays: [
+    { zero: 'today', one: 'tomorrow', other: 'in %{count} days' },
+    { zero: 'heute', one: 'morgen', other: 'in %{count} Tagen' },
+  ],
+  when: ['When', 'Termin'],
+  arranged: ['Arranged outside the app', 'Außerhalb der App vereinbart'],
   addToCalendar: ['Add to calendar', 'In den Kalender'],
   openLink: ['Open link', 'Link öffnen'],
   none: ['No interviews are coming up.', 'Es stehen keine Gespräche an.'],
@@ -241,7 +278,10 @@ export const offer = {
 export const task = {
   title: ['Tasks', 'Aufgaben'],
   none: ['Nothing to do right now.', 'Gerade ist nichts zu tun.'],
-  due: ['Due %{date}', 'Bis %{date}'],
+  due: [
+    { zero: 'Due today', one: 'Due tomorrow', other: 'Due %{date}' },
+    { zero: 'Bis heute', one: 'Bis morgen', other: 'Bis %{date}' },
+  ],
   overdue: ['Overdue since %{date}', 'Überfällig seit %{date}'],
   done: ['Done', 'Erledigt'],
   markDone: ['Mark as done', 'Als erledigt markieren'],

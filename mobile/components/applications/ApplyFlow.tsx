@@ -1,10 +1,17 @@
-import { limits, missingToApply, type DocumentRecord, type Posting, type Profile } from '@nahstelle/contract';
+import {
+  errorText,
+  limits,
+  missingToApply,
+  type DocumentRecord,
+  type Posting,
+  type Profile,
+} from '@nahstelle/contract';
 import { useState, type ReactNode } from 'react';
 import { CompanyHeading } from '@/components/companies/CompanyHeading';
 import { DocumentChoice } from '@/components/documents/DocumentChoice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Fact } from '@/components/ui/Fact';
+import { Fact, Meta } from '@/components/ui/Fact';
 import { Card, Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -35,7 +42,7 @@ export function ApplyFlow({
   profile: Profile;
   documents: DocumentRecord[];
 }): ReactNode {
-  const { t } = useText();
+  const { t, locale } = useText();
   const [index, setIndex] = useState(0);
   const [letter, setLetter] = useDraft(posting.id);
   const [chosenIds, setChosenIds] = useState<string[]>();
@@ -57,9 +64,14 @@ export function ApplyFlow({
     go.replace('Application', { id });
   };
 
+  const refusal =
+    posting.status !== 'published'
+      ? errorText('posting_unavailable', locale)
+      : apply.error && step === 'confirm' && messageOf(apply.error);
   const footer = !missing.length && (
     <>
-      {apply.error && step === 'confirm' && <Banner tone="danger" text={messageOf(apply.error)} />}
+      {refusal && <Banner tone="danger" text={refusal} />}
+      {refusal && letter ? <Meta icon="checkmark" text={t('apply.letterKept')} /> : null}
       <Row wrap>
         {index > 0 && (
           <Button
@@ -87,7 +99,7 @@ export function ApplyFlow({
     <Screen title={t('posting.apply')} footer={footer} scrollsUpOn={step}>
       <CompanyHeading company={posting.company} title={posting.title} />
       <ApplySteps current={index} />
-      {step === 'profile' && <ProfileCheck profile={profile} missing={missing} />}
+      {step === 'profile' && <ProfileCheck profile={profile} documents={documents} missing={missing} />}
       {step === 'letter' && <LetterEditor postingId={posting.id} />}
       {step === 'attachments' && (
         <Column>

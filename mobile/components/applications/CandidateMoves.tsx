@@ -1,19 +1,19 @@
-import { legalMoves, openStatuses, type Application } from '@nahstelle/contract';
-import { useState, type ReactNode } from 'react';
-import { NoteDialog } from '@/components/form/NoteDialog';
+import { isActive, openStatuses, type Application } from '@nahstelle/contract';
+import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useApplicationAction, useApplicationChange, useApplicationCounts } from '@/hooks/applications';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
-import { showSuccess } from '@/services/toast';
 import { confirm } from '@/stores/confirm';
+import { countOf, remindedAt, silentFrom } from '@/utils/turn';
 
 function WithdrawOthers({ id }: { id: string }): ReactNode {
   const { t } = useText();
-  const byStatus = useApplicationCounts()?.byStatus;
+  const counts = useApplicationCounts();
   const withdraw = useApplicationAction('withdrawOthers', { inForm: false });
-  const count = openStatuses.reduce((sum, status) => sum + (byStatus?.[status] ?? 0), 0);
+  const count = counts && countOf(counts, openStatuses);
   const ask = async (): Promise<void> => {
     const question = {
       title: t('application.withdrawOthers'),
@@ -23,7 +23,8 @@ function WithdrawOthers({ id }: { id: string }): ReactNode {
     };
     if (await confirm(question)) withdraw.mutate({ params: { id } });
   };
-  if (!count) return null;
+  if (!count)
+    return withdraw.isSuccess && <Banner tone="success" icon="checkmark" text={t('application.othersWithdrawn')} />;
   return (
     <Banner text={t('application.othersOpen', { count })}>
       <Button
@@ -37,17 +38,11 @@ function WithdrawOthers({ id }: { id: string }): ReactNode {
   );
 }
 
-/** What the candidate can do about the present status, so that none is a dead end. */
-export function CandidateMoves({ application }: { application: Application }): ReactNode {
-  const { t } = useText();
+/** While the company is silent: when a reminder becomes possible, its button, or when it was sent. */
+function Reminder({ application }: { application: Application }): ReactNode {
+  const { t, format } = useText();
   const remind = useApplicationChange('remind', { inForm: false });
-  const { id, status, canRemind } = application;
-  if (canRemind) {
-    const send = (): void =>
-      void remind.mutateAsync({ params: { id } }).then(
-        () => showSuccess(t('application.reminded')),
-        () => undefined
-      );
+  if (application.canRemind) {
     return (
       <Button
         small
@@ -55,38 +50,28 @@ export function CandidateMoves({ application }: { application: Application }): R
         icon="notifications-outline"
         label={t('application.remind')}
         busy={remind.isPending}
-        onPress={send}
+        onPress={() => remind.mutate({ params: { id: application.id } })}
       />
     );
   }
-  if (status === 'hired') return <WithdrawOthers id={id} />;
-  if (status === 'rejected' || status === 'withdrawn')
-    return (
-      <Button small kind="outline" icon="map-outline" label={t('home.findPostings')} onPress={() => go.tab('Map')} />
-    );
-  return null;
+  const sentAt = remindedAt(application);
+  if (sentAt)
+    return <Banner tone="success" icon="checkmark" text={t('application.reminded', { date: format.date(sentAt) })} />;
+  return (
+    <Text variant="meta" tone="quiet">
+      {t('application.remindFrom', { date: format.date(silentFrom(application).toISOString()) })}
+    </Text>
+  );
 }
 
-export function Withdraw({ application }: { application: Application }): ReactNode {
+/** What the candidate can do about the present status, so that none is a dead end. */
+export function CandidateMoves({ application }: { application: Application }): ReactNode {
   const { t } = useText();
-  const move = useApplicationChange('moveApplication');
-  const [asking, setAsking] = useState(false);
+  const { id, status, turn } = application;
+  if (turn === 'company') return <Reminder application={application} />;
+  if (status === 'hired') return <WithdrawOthers id={id} />;
+  if (isActive(status)) return null;
   return (
-    <>
-      {legalMoves(application.status, 'candidate').includes('withdrawn') && (
-        <Button kind="outline" danger label={t('application.withdraw')} onPress={() => setAsking(true)} />
-      )}
-      {asking && (
-        <NoteDialog
-          title={t('application.withdrawTitle')}
-          explanation={t('application.withdrawExplanation', { name: application.company.name })}
-          label={t('application.optionalNote')}
-          action={t('application.withdraw')}
-          danger
-          send={(note) => move.mutateAsync({ params: { id: application.id }, body: { status: 'withdrawn', note } })}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
+    <Button small kind="outline" icon="map-outline" label={t('home.findPostings')} onPress={() => go.tab('Map')} />
   );
 }

@@ -1,13 +1,8 @@
 import type { Application, Offer } from '@nahstelle/contract';
-import { useState, type ReactNode } from 'react';
-import { NoteDialog } from '@/components/form/NoteDialog';
-import { Button } from '@/components/ui/Button';
+import type { ReactNode } from 'react';
 import { Fact } from '@/components/ui/Fact';
-import { Card, Row, Section } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
-import { useApplicationChange } from '@/hooks/applications';
+import { Card, Section } from '@/components/ui/Layout';
 import { useText } from '@/hooks/useText';
-import { useRole } from '@/stores/session';
 import { daysSince } from '@/utils/format';
 
 export function OfferFacts({ salary, startDate, answerBy, acceptedAt }: Partial<Offer>): ReactNode {
@@ -37,47 +32,15 @@ export function OfferFacts({ salary, startDate, answerBy, acceptedAt }: Partial<
   );
 }
 
-function Answer({ application }: { application: Application }): ReactNode {
-  const { t } = useText();
-  const answer = useApplicationChange('answerOffer');
-  const [choice, setChoice] = useState<'accept' | 'decline'>();
-  return (
-    <Row wrap>
-      <Button
-        kind="outline"
-        label={t('common.decline')}
-        fullLabel={t('offer.decline')}
-        onPress={() => setChoice('decline')}
-      />
-      <Button grow label={t('common.accept')} fullLabel={t('offer.accept')} onPress={() => setChoice('accept')} />
-      {choice && (
-        <NoteDialog
-          title={t(`offer.${choice}`)}
-          explanation={t(`offer.${choice}Explanation`, { name: application.company.name })}
-          label={t('application.optionalNote')}
-          action={t(`common.${choice}`)}
-          danger={choice === 'decline'}
-          send={(note) =>
-            answer.mutateAsync({ params: { id: application.id }, body: { accept: choice === 'accept', note } })
-          }
-          onClose={() => setChoice(undefined)}
-        />
-      )}
-    </Row>
-  );
-}
-
 export function OfferSection({ application }: { application: Application }): ReactNode {
   const { t } = useText();
-  const mayAnswer = useRole() === 'candidate' && application.step === 'answer_offer';
   const { offer, status } = application;
   if (status !== 'offer' && status !== 'hired') return null;
   return (
     <Section title={t('offer.title')}>
-      <Card>
+      <Card testID="offer">
         <OfferFacts {...offer} />
-        {offer?.note ? <Text selectable>{offer.note}</Text> : null}
-        {mayAnswer && <Answer application={application} />}
+        <Fact icon="chatbubble-outline" label={t('review.message')} value={offer?.note} />
       </Card>
     </Section>
   );

@@ -15,13 +15,13 @@ export function SentSection({
   return (
     <Section title={title}>
       <Card>
-        <Text selectable tone={coverLetter ? 'text' : 'quiet'}>
-          {coverLetter || t('apply.noLetter')}
-        </Text>
-        {documents.length > 0 && <Divider />}
         {documents.map((document) => (
           <DocumentRow key={document.id} document={document} />
         ))}
+        {documents.length > 0 && <Divider />}
+        <Text selectable tone={coverLetter ? 'text' : 'quiet'}>
+          {coverLetter || t('apply.noLetter')}
+        </Text>
       </Card>
     </Section>
   );

@@ -1,19 +1,24 @@
-import { isActive, stages, type ApplicationSummary } from '@nahstelle/contract';
+import { isActive, stages, type ApplicationStatus, type ApplicationSummary } from '@nahstelle/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { statusLooks } from '@/constants/statuses';
+import { statusLooks, type IconName } from '@/constants/statuses';
 import { useText } from '@/hooks/useText';
 import { themedStyles } from '@/hooks/useTheme';
 import { stageReached } from '@/utils/turn';
+
+const fillOf = (status: ApplicationStatus): 'won' | 'passed' | 'ended' =>
+  status === 'hired' ? 'won' : isActive(status) ? 'passed' : 'ended';
+const iconOf = (status: ApplicationStatus): IconName =>
+  status === 'hired' ? 'flag-outline' : statusLooks[status].icon;
 
 /** Five segments, for a card. */
 export function StageBar({ application }: { application: ApplicationSummary }): ReactNode {
   const styles = useStyles();
   const reached = stageReached(application);
-  const filled = isActive(application.status) ? styles.passed : styles.ended;
+  const filled = styles[fillOf(application.status)];
   return (
     <Row gap={3} aria-hidden style={{ marginVertical: 2 }}>
       {stages.map((stage, index) => (
@@ -28,7 +33,7 @@ export function Stages({ application }: { application: ApplicationSummary }): Re
   const styles = useStyles();
   const { t, words } = useText();
   const reached = stageReached(application);
-  const filled = isActive(application.status) ? styles.passed : styles.ended;
+  const filled = styles[fillOf(application.status)];
   const label = t('application.stage', {
     stage: reached + 1,
     of: stages.length,
@@ -42,7 +47,7 @@ export function Stages({ application }: { application: ApplicationSummary }): Re
             <View style={[styles.line, index <= reached && filled, index === 0 && styles.hidden]} />
             <View style={[styles.dot, index <= reached && filled]}>
               <Icon
-                name={index < reached ? 'checkmark' : statusLooks[index === reached ? application.status : stage].icon}
+                name={index < reached ? 'checkmark' : iconOf(index === reached ? application.status : stage)}
                 size={16}
                 color={index <= reached ? 'onAccent' : 'quiet'}
               />
@@ -79,5 +84,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.quietTint,
   },
   passed: { backgroundColor: colors.accent },
+  won: { backgroundColor: colors.success },
   ended: { backgroundColor: colors.quiet },
 }));

@@ -1,10 +1,13 @@
-import type { Application, Role } from '@nahstelle/contract';
+import type { ApplicationSummary, Role } from '@nahstelle/contract';
 import type { ReactNode } from 'react';
+import { Icon } from '@/components/ui/Icon';
 import { Card, Column, Divider, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useText } from '@/hooks/useText';
+import { useTheme } from '@/hooks/useTheme';
+import { isMyTurn, turnLook, turnText } from '@/utils/turn';
 import { Stages } from './Stages';
-import { StatusChip, TurnLine } from './StatusChip';
+import { StatusChip } from './StatusChip';
 
 /** Where the application stands, what happens next, whose turn it is and since when. */
 export function StatusCard({
@@ -12,21 +15,29 @@ export function StatusCard({
   role,
   children,
 }: {
-  application: Application;
+  application: ApplicationSummary;
   role: Role;
   children?: ReactNode;
 }): ReactNode {
-  const { t } = useText();
+  const texts = useText();
+  const { t } = texts;
+  const { colors } = useTheme();
+  const { tone, icon } = turnLook(application, role);
   const name =
     role === 'candidate' ? application.company.name : (application.candidateName ?? t('review.deletedCandidate'));
   return (
-    <Card>
+    <Card style={isMyTurn(application, role) && { borderColor: colors.mark }}>
       <Stages application={application} />
       <Divider />
       <Column gap={8} aria-live="polite" testID="status">
-        <Row wrap>
+        <Row wrap spread>
+          <Row gap={6}>
+            <Icon name={icon} size={18} color={tone} />
+            <Text weight="bold" tone={tone}>
+              {turnText(application, role, texts)}
+            </Text>
+          </Row>
           <StatusChip status={application.status} />
-          <TurnLine application={application} />
         </Row>
         <Text variant="lead" weight="medium">
           {t(`steps.${role}_${application.step}`, { name })}

@@ -1,7 +1,8 @@
-import { taskChange, type Task } from '@nahstelle/contract';
+import { isOpen, taskChange, type Application, type DocumentRecord, type Task } from '@nahstelle/contract';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { DocumentChoice } from '@/components/documents/DocumentChoice';
+import { DocumentRow } from '@/components/documents/DocumentRow';
 import { FormDialog } from '@/components/form/FormDialog';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -13,20 +14,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import { showFailure } from '@/services/toast';
 import { useRole } from '@/stores/session';
-
-export const isOverdue = ({ dueAt }: Pick<Task, 'dueAt'>): boolean => dueAt !== null && new Date(dueAt) < new Date();
-
-export function DueDate({ dueAt }: Pick<Task, 'dueAt'>): ReactNode {
-  const { t, format } = useText();
-  const overdue = isOverdue({ dueAt });
-  return (
-    <Meta
-      icon={overdue ? 'alert-circle-outline' : 'time-outline'}
-      tone={overdue ? 'danger' : 'quiet'}
-      text={dueAt && t(overdue ? 'task.overdue' : 'task.due', { date: format.date(dueAt) })}
-    />
-  );
-}
+import { DueDate } from './DueDate';
 
 function HandInDialog({ task, onClose }: { task: Task; onClose: () => void }): ReactNode {
   const { t } = useText();
@@ -47,7 +35,7 @@ function HandInDialog({ task, onClose }: { task: Task; onClose: () => void }): R
   );
 }
 
-function TaskCard({ task }: { task: Task }): ReactNode {
+function TaskCard({ task, document }: { task: Task; document?: DocumentRecord }): ReactNode {
   const { t } = useText();
   const complete = useApplicationAction('completeTask');
   const [handingIn, setHandingIn] = useState(false);
@@ -66,6 +54,7 @@ function TaskCard({ task }: { task: Task }): ReactNode {
         </Column>
         {task.done && <Badge tone="success" icon="checkmark" label={t('task.done')} />}
       </Row>
+      {document && <DocumentRow document={document} />}
       {mine && !task.done && (
         <Button
           small
@@ -80,14 +69,14 @@ function TaskCard({ task }: { task: Task }): ReactNode {
 }
 
 /** The recruiter's tasks. System tasks are not repeated here: the interview or offer on the same page is their action. */
-export function TaskSection({ tasks, open }: { tasks: Task[]; open: boolean }): ReactNode {
+export function TaskSection({ application: { tasks, status, documents } }: { application: Application }): ReactNode {
   const { t } = useText();
   const shown = tasks.filter(({ source }) => source === 'recruiter');
-  if (!open || !shown.length) return null;
+  if (!isOpen(status) || !shown.length) return null;
   return (
     <Section title={t('task.title')}>
       {shown.map((task) => (
-        <TaskCard key={task.id} task={task} />
+        <TaskCard key={task.id} task={task} document={documents.find(({ id }) => id === task.documentId)} />
       ))}
     </Section>
   );

@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button, IconButton, type ButtonProps } from '@/components/ui/Button';
 import { useOpenConversation } from '@/hooks/chat';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
 
-export function ChatButton({ applicationId, round }: { applicationId: string; round?: boolean }): ReactNode {
+interface ChatButtonProps extends Pick<ButtonProps, 'small' | 'grow'> {
+  applicationId: string;
+  round?: boolean;
+}
+
+export function ChatButton({ applicationId, round, ...size }: ChatButtonProps): ReactNode {
   const { t } = useText();
   const open = useOpenConversation();
   const onPress = (): void =>
     open.mutate({ body: { applicationId } }, { onSuccess: ({ id }) => go.to('Chat', { id }) });
   const look = { icon: 'chatbubble-outline', label: t('chat.open'), onPress } as const;
-  return round ? <IconButton {...look} /> : <Button {...look} grow kind="outline" busy={open.isPending} />;
+  return round ? <IconButton {...look} /> : <Button {...look} {...size} kind="outline" busy={open.isPending} />;
 }

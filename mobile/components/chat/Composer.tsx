@@ -1,6 +1,6 @@
 import { faultText, limits } from '@nahstelle/contract';
 import { useState, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { DocumentChoice } from '@/components/documents/DocumentChoice';
 import { useInputStyles } from '@/components/form/Field';
 import { Banner } from '@/components/ui/Banner';
@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useSendMessage, useTyping } from '@/hooks/chat';
 import { useDocuments } from '@/hooks/profile';
 import { useText } from '@/hooks/useText';
-import { useTheme } from '@/hooks/useTheme';
+import { useIsWide, useTheme } from '@/hooks/useTheme';
 import { messageOf } from '@/services/errors';
 import { useDraft, useDrafts } from '@/stores/drafts';
 
@@ -40,6 +40,15 @@ export function Composer({ conversationId, partnerName }: { conversationId: stri
     sending.mutateAsync({ conversationId, text: content, documentId }).then(onSuccess, () => undefined);
   };
 
+  // At a desk, Enter sends and Shift+Enter breaks the line. A phone's keyboard has no such pair.
+  const atDesk = useIsWide() && Platform.OS === 'web';
+  const sendOnEnter = (event: TextInputKeyPressEvent): void => {
+    const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
+    if (key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    send();
+  };
+
   return (
     <>
       {partnerTyping && (
@@ -54,7 +63,7 @@ export function Composer({ conversationId, partnerName }: { conversationId: stri
           <Chip icon="close" label={attached.fileName} onPress={() => setDocumentId(undefined)} />
         </Row>
       )}
-      <Row style={{ alignItems: 'center' }}>
+      <Row>
         <IconButton icon="attach" label={t('chat.attach')} onPress={() => setAttaching(true)} />
         <TextInput
           multiline
@@ -63,6 +72,7 @@ export function Composer({ conversationId, partnerName }: { conversationId: stri
           placeholderTextColor={colors.quiet}
           numberOfLines={Math.min(5, text.split('\n').length + Math.floor(text.length / 40))}
           value={text}
+          onKeyPress={atDesk ? sendOnEnter : undefined}
           onChangeText={(next) => {
             setText(next);
             reportTyping();

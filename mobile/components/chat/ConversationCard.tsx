@@ -4,6 +4,7 @@ import { CountBadge } from '@/components/ui/Badge';
 import { Card, Column, Row } from '@/components/ui/Layout';
 import { LogoTile } from '@/components/ui/LogoTile';
 import { Text } from '@/components/ui/Text';
+import { useSubject } from '@/hooks/chat';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
 import { useRole, useUserId } from '@/stores/session';
@@ -14,7 +15,7 @@ export const ConversationCard = memo(function ConversationCard({ item }: { item:
   const { t } = texts;
   const withCompany = useRole() === 'candidate';
   const unread = item.unread[useUserId() ?? ''] ?? 0;
-  const about = joined(withCompany && item.company.name, item.postingTitle);
+  const about = useSubject(item);
   const last = item.ended ? t('chat.ended') : (item.lastText ?? t('chat.noMessages'));
   return (
     <Card

@@ -1,47 +1,55 @@
 import type { Message } from '@nahstelle/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { isSameDay } from 'date-fns/isSameDay';
 import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DocumentRow } from '@/components/documents/DocumentRow';
 import { EmptyState, Loading, StaleNotice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
-import { useThread } from '@/hooks/chat';
+import type { Paged } from '@/hooks/api';
 import { useText } from '@/hooks/useText';
 import { themedStyles } from '@/hooks/useTheme';
 import { useUserId } from '@/stores/session';
 import { joined } from '@/utils/describe';
 import { daysSince } from '@/utils/format';
 
-const Bubble = memo(function Bubble({ message }: { message: Message }): ReactNode {
+const Bubble = memo(function Bubble({ message, opensDay }: { message: Message; opensDay: boolean }): ReactNode {
   const styles = useStyles();
   const { t, format } = useText();
   const { text, document, sentAt, readAt } = message;
   const mine = message.senderId === useUserId();
   return (
-    <View testID="message" style={[styles.bubble, mine && styles.mine]}>
-      <Text variant="lead" selectable>
-        {text}
-      </Text>
-      {document && <DocumentRow document={document} />}
-      <Text variant="meta" tone="quiet" style={styles.time}>
-        {joined(
-          daysSince(sentAt) ? format.dateTime(sentAt) : format.time(sentAt),
-          mine && t(readAt ? 'chat.read' : 'chat.sent')
+    <>
+      {opensDay && (
+        <Text variant="meta" weight="bold" tone="quiet" centred style={styles.day}>
+          {t('chat.day', { count: daysSince(sentAt), date: format.date(sentAt) })}
+        </Text>
+      )}
+      <View testID="message" style={[styles.bubble, mine && styles.mine]}>
+        {text !== document?.fileName && (
+          <Text variant="lead" selectable>
+            {text}
+          </Text>
         )}
-      </Text>
-    </View>
+        {document && <DocumentRow document={document} />}
+        <Text variant="meta" tone="quiet" style={styles.time}>
+          {joined(format.time(sentAt), mine && t(readAt ? 'chat.read' : 'chat.sent'))}
+        </Text>
+      </View>
+    </>
   );
 });
 
 const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
-const renderBubble = ({ item }: { item: Message }): ReactElement => <Bubble message={item} />;
 
-export function Thread({ conversationId }: { conversationId: string }): ReactNode {
+export function Thread({ thread }: { thread: Paged<Message> }): ReactNode {
   const styles = useStyles();
   const { t } = useText();
-  const thread = useThread(conversationId);
   const oldestFirst = useMemo(() => thread.data && [...thread.data].reverse(), [thread.data]);
+  const renderBubble = ({ item, index }: { item: Message; index: number }): ReactElement => (
+    <Bubble message={item} opensDay={!isSameDay(item.sentAt, oldestFirst?.[index - 1]?.sentAt ?? 0)} />
+  );
   const list = useRef<FlashListRef<Message>>(null);
   const newest = thread.data?.[0];
   const ownNewestId = newest?.senderId === useUserId() ? newest?.id : undefined;
@@ -81,6 +89,7 @@ export function Thread({ conversationId }: { conversationId: string }): ReactNod
 
 const useStyles = themedStyles((colors) => ({
   padded: { paddingHorizontal: sizes.gutter },
+  day: { paddingVertical: 8 },
   bubble: {
     alignSelf: 'flex-start',
     maxWidth: '85%',

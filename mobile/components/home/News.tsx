@@ -1,36 +1,66 @@
 import type { Notice } from '@nahstelle/contract';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
+import { LookDot } from '@/components/applications/LookDot';
 import { Badge } from '@/components/ui/Badge';
-import { Section } from '@/components/ui/Layout';
-import { LinkRow } from '@/components/ui/LinkRow';
-import { ShortList } from '@/components/ui/ShortList';
+import { Button } from '@/components/ui/Button';
+import { Card, Column, Divider, Row, Section } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { noticeLook } from '@/constants/events';
+import { sizes } from '@/constants/theme';
 import { useNotices } from '@/hooks/account';
 import { useText } from '@/hooks/useText';
 import { openNotice } from '@/navigation/go';
-import { joined, whenText } from '@/utils/describe';
+import { whenText } from '@/utils/describe';
 
-function NoticeRow({ item }: { item: Notice }): ReactNode {
+function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const texts = useText();
   return (
-    <LinkRow
-      icon={item.read ? 'notifications-outline' : 'notifications'}
-      tone={item.read ? 'quiet' : 'accent'}
-      title={item.title}
-      detail={joined(item.body, whenText(item.createdAt, texts))}
-      onPress={() => openNotice(item)}
+    <Touchable
+      testID="notice"
+      onPress={() => openNotice(notice)}
+      style={{ flexDirection: 'row', gap: 12, paddingHorizontal: sizes.gutter, paddingVertical: 12 }}
     >
-      {!item.read && <Badge tone="accent" label={texts.t('application.news')} />}
-    </LinkRow>
+      <LookDot {...noticeLook(notice.kind)} />
+      <Column gap={2} grow>
+        <Row top spread>
+          <Text weight={notice.read ? 'medium' : 'bold'}>{notice.title}</Text>
+          {!notice.read && <Badge tone="accent" label={texts.t('application.news')} />}
+        </Row>
+        <Row top spread>
+          <Text variant="meta" tone="quiet" numberOfLines={2}>
+            {notice.body}
+          </Text>
+          <Text variant="meta" tone="quiet" style={{ flexShrink: 0 }}>
+            {whenText(notice.createdAt, texts)}
+          </Text>
+        </Row>
+      </Column>
+    </Touchable>
   );
 }
 
+/** What has happened lately, also while the app was closed. */
 export function News(): ReactNode {
   const { t } = useText();
   const notices = useNotices();
   if (!notices.data?.length) return null;
   return (
     <Section title={t('home.news')}>
-      <ShortList list={notices} Item={NoticeRow} />
+      <Card gap={0} style={{ padding: 0 }}>
+        {notices.data.map((notice, index) => (
+          <Fragment key={notice.id}>
+            {index > 0 && <Divider />}
+            <NoticeRow notice={notice} />
+          </Fragment>
+        ))}
+        {notices.hasMore && (
+          <>
+            <Divider />
+            <Button kind="plain" label={t('application.olderNews')} onPress={notices.loadMore} />
+          </>
+        )}
+      </Card>
     </Section>
   );
 }

@@ -1,7 +1,8 @@
 import type { Task } from '@nahstelle/contract';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { DueDate, isOverdue } from '@/components/applications/TaskSection';
+import { DueDate, isOverdue } from '@/components/applications/DueDate';
+import { Icon } from '@/components/ui/Icon';
 import { Card, Row, Section } from '@/components/ui/Layout';
 import { Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -10,8 +11,11 @@ import type { Paged } from '@/hooks/api';
 import { useText } from '@/hooks/useText';
 import { useIsWide, useTheme } from '@/hooks/useTheme';
 import { go } from '@/navigation/go';
+import { AllClear } from './AllClear';
 
-function TaskTile({ task, alone }: { task: Task; alone: boolean }): ReactNode {
+const TILE_WIDTH = 280;
+
+function TaskTile({ task, inStrip }: { task: Task; inStrip: boolean }): ReactNode {
   const { colors } = useTheme();
   const { applicationId } = task;
   const overdue = isOverdue(task);
@@ -22,12 +26,15 @@ function TaskTile({ task, alone }: { task: Task; alone: boolean }): ReactNode {
     <Card
       gap={4}
       testID="task"
-      style={[look, alone ? { flex: 1 } : { width: 264 }]}
+      style={[look, inStrip ? { width: TILE_WIDTH } : { flexGrow: 1, flexBasis: TILE_WIDTH }]}
       onPress={() => applicationId && go.to('Application', { id: applicationId })}
     >
-      <Text variant="cardTitle" tone={overdue ? 'danger' : 'text'} numberOfLines={3}>
-        {task.title}
-      </Text>
+      <Row spread>
+        <Text variant="cardTitle" tone={overdue ? 'danger' : 'text'} numberOfLines={3}>
+          {task.title}
+        </Text>
+        <Icon name="chevron-forward" size={18} color={overdue ? 'danger' : 'accent'} />
+      </Row>
       <Text tone="quiet" numberOfLines={1}>
         {task.companyName}
       </Text>
@@ -40,14 +47,15 @@ export function TasksStrip({ tasks }: { tasks: Paged<Task> }): ReactNode {
   const { t } = useText();
   const wide = useIsWide();
   const items = tasks.data ?? [];
-  const tiles = items.map((task) => <TaskTile key={task.id} task={task} alone={items.length === 1 && !wide} />);
+  const inStrip = !wide && items.length > 1;
+  const tiles = items.map((task) => <TaskTile key={task.id} task={task} inStrip={inStrip} />);
   return (
     <Section title={items.length ? `${t('task.title')} (${items.length})` : t('task.title')}>
       {!tasks.data ? (
         <Loading of={tasks} cards={1} />
       ) : !items.length ? (
-        <Text tone="quiet">{t('task.none')}</Text>
-      ) : wide || items.length === 1 ? (
+        <AllClear text={t('task.none')} />
+      ) : !inStrip ? (
         <Row wrap gap={12} style={{ alignItems: 'stretch', rowGap: 12 }}>
           {tiles}
         </Row>

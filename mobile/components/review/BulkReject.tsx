@@ -1,7 +1,7 @@
-import type { ApplicationSummary } from '@nahstelle/contract';
+import { limits, type ApplicationSummary } from '@nahstelle/contract';
 import { useState, type ReactNode } from 'react';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
 import { useApplicationAction } from '@/hooks/applications';
 import { useText } from '@/hooks/useText';
 import { showSuccess } from '@/services/toast';
@@ -24,10 +24,9 @@ export function BulkReject({ ticked, onDone }: { ticked: ApplicationSummary[]; o
     onDone();
   };
   return (
-    <Row wrap>
-      <Button kind="outline" label={t('common.cancel')} onPress={onDone} />
+    <>
+      {ticked.length === limits.bulkReject && <Banner text={t('review.tickLimit', { count: ticked.length })} />}
       <Button
-        grow
         danger
         disabled={!ticked.length}
         label={t('review.rejectTicked', { count: ticked.length })}
@@ -35,11 +34,11 @@ export function BulkReject({ ticked, onDone }: { ticked: ApplicationSummary[]; o
       />
       {asking && (
         <RejectDialog
-          whom={ticked.map(({ candidateName }) => candidateName).join(', ')}
+          names={ticked.map(({ candidateName }) => candidateName ?? '')}
           send={send}
           onClose={() => setAsking(false)}
         />
       )}
-    </Row>
+    </>
   );
 }

@@ -1,27 +1,37 @@
-import type { Application } from '@nahstelle/contract';
+import type { Application, EventKind } from '@nahstelle/contract';
 import { useState, type ReactNode } from 'react';
 import { ConfirmedInterview, InterviewPlace } from '@/components/applications/InterviewFacts';
+import { TimelineEntry } from '@/components/applications/Timeline';
 import { NoteDialog } from '@/components/form/NoteDialog';
 import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
 import { Card, Row, Section } from '@/components/ui/Layout';
 import { useApplicationAction } from '@/hooks/applications';
 import { useText } from '@/hooks/useText';
-import { pendingInterview } from '@/utils/turn';
+import { arrangedInterview, pendingInterview } from '@/utils/turn';
 import { CandidatePreview } from './CandidatePreview';
 import { InterviewDialog } from './InterviewDialog';
+
+const outcomes: EventKind[] = ['slot_confirmed', 'slots_declined', 'slots_lapsed', 'interview_cancelled'];
 
 /** The recruiter's side of the interview stage: see the slots, reschedule, cancel. */
 export function InterviewControls({ application }: { application: Application }): ReactNode {
   const { t, format } = useText();
   const cancel = useApplicationAction('cancelInterview');
+  const propose = useApplicationAction('proposeInterview');
   const [dialog, setDialog] = useState<'slots' | 'cancel'>();
   const close = (): void => setDialog(undefined);
+  const { id, status, step, timeline } = application;
   const interview = pendingInterview(application);
+  const agreed = interview?.state === 'confirmed' ? interview : arrangedInterview(application);
+  // With nothing ahead, the last word on it: why the slots fell through, or when it was held.
+  const lastWord = !interview && !agreed && timeline.filter(({ kind }) => outcomes.includes(kind)).at(-1);
+  if (status !== 'interview' && !interview) return null;
   return (
     <Section title={t('interview.title')}>
       <Card>
-        {interview?.state === 'confirmed' && <ConfirmedInterview interview={interview} />}
+        {agreed && <ConfirmedInterview interview={agreed} />}
+        {lastWord && <TimelineEntry event={lastWord} />}
         {interview?.state === 'proposed' && (
           <>
             <Fact
@@ -33,13 +43,15 @@ export function InterviewControls({ application }: { application: Application })
           </>
         )}
         <Row wrap>
-          <Button
-            small
-            grow
-            kind={application.step === 'propose_slots' ? 'filled' : 'outline'}
-            label={t(interview ? 'review.reschedule' : 'review.newSlots')}
-            onPress={() => setDialog('slots')}
-          />
+          {status === 'interview' && (
+            <Button
+              small
+              grow
+              kind={step === 'propose_slots' ? 'filled' : 'outline'}
+              label={t(interview ? 'review.reschedule' : 'review.newSlots')}
+              onPress={() => setDialog('slots')}
+            />
+          )}
           {interview && (
             <Button
               small
@@ -52,7 +64,17 @@ export function InterviewControls({ application }: { application: Application })
           )}
         </Row>
       </Card>
-      {dialog === 'slots' && <InterviewDialog application={application} onClose={close} />}
+      {dialog === 'slots' && (
+        <InterviewDialog
+          title={t('review.newSlots')}
+          action={t('review.sendSlots')}
+          application={application}
+          send={(proposal) =>
+            propose.mutateAsync({ params: { id }, body: { ...proposal.interview, note: proposal.note } })
+          }
+          onClose={close}
+        />
+      )}
       {dialog === 'cancel' && interview && (
         <NoteDialog
           title={t('review.cancelInterview')}

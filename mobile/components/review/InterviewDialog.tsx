@@ -1,4 +1,4 @@
-import { interviewModes, limits, type Application } from '@nahstelle/contract';
+import { interviewModes, limits, type Application, type InterviewInput } from '@nahstelle/contract';
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -11,7 +11,7 @@ import { FormDialog } from '@/components/form/FormDialog';
 import { Banner } from '@/components/ui/Banner';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { useApplicationAction, useApplicationChange } from '@/hooks/applications';
+import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import { interviewForm, toSlots, type TypedSlot } from '@/utils/interviewForm';
@@ -24,41 +24,34 @@ function slotAfter(previous: Partial<TypedSlot> | undefined): TypedSlot {
   return { day: lightFormat(day, 'yyyy-MM-dd'), time: previous?.time || '10:00' };
 }
 
-/** Invites to an interview, or proposes new slots for it. */
-export function InterviewDialog({
-  application,
-  onClose,
-}: {
+interface InterviewDialogProps {
+  title: string;
+  action: string;
   application: Application;
+  send: (proposal: { interview: InterviewInput; note?: string }) => Promise<unknown>;
   onClose: () => void;
-}): ReactNode {
+}
+
+/** Invites to an interview, or proposes new slots for it at the same place. */
+export function InterviewDialog({
+  application: { siteAddress, interviews },
+  ...dialog
+}: InterviewDialogProps): ReactNode {
   const { t, words } = useText();
-  const { id, status, siteAddress } = application;
+  const before = interviews.at(-1);
   const form = useSchemaForm(interviewForm, {
     slots: [slotAfter(undefined)],
     minutes: 45,
-    mode: 'onsite',
-    location: siteAddress,
+    mode: before?.mode ?? 'onsite',
+    location: before ? (before.location ?? '') : siteAddress,
     note: '',
   });
   const rows = useFieldArray({ control: form.control, name: 'slots' });
   const { slots = [], minutes = 0, mode = 'onsite', location = null, note } = useWatch({ control: form.control });
-  const move = useApplicationChange('moveApplication');
-  const propose = useApplicationAction('proposeInterview');
-  const inviting = status !== 'interview';
 
   return (
-    <FormDialog
-      title={t(inviting ? 'review.move_interview' : 'review.newSlots')}
-      action={t(inviting ? 'review.sendInvitation' : 'review.sendSlots')}
-      form={form}
-      send={({ interview, note }) =>
-        inviting
-          ? move.mutateAsync({ params: { id }, body: { status: 'interview', from: status, interview, note } })
-          : propose.mutateAsync({ params: { id }, body: { ...interview, note } })
-      }
-      onClose={onClose}
-    >
+    <FormDialog {...dialog} form={form}>
+      <Text tone="quiet">{t('review.slotsIntro', { count: limits.slots })}</Text>
       {rows.fields.map((row, index) => (
         <Row key={row.id} top>
           <Row top wrap grow>

@@ -4,22 +4,22 @@ import { useText } from '@/hooks/useText';
 import { CandidatePreview } from './CandidatePreview';
 
 export function RejectDialog({
-  whom,
+  names,
   send,
   onClose,
 }: {
-  whom: string;
+  names: string[];
   send: (note: string | undefined) => Promise<unknown>;
   onClose: () => void;
 }): ReactNode {
   const { t } = useText();
   return (
     <NoteDialog
-      title={t('review.move_rejected')}
-      explanation={t('review.rejectExplanation', { whom })}
+      title={t('review.rejectTitle', { count: names.length })}
+      explanation={t('review.rejectExplanation', { whom: names.join(', ') })}
       label={t('review.message')}
       initialNote={t('review.rejectionText')}
-      action={t('review.sendRejection')}
+      action={t('review.sendRejection', { count: names.length })}
       danger
       preview={(note) => <CandidatePreview event={{ kind: 'status', status: 'rejected', note }} />}
       send={send}

@@ -1,29 +1,22 @@
-import type { Inquiry, InquiryState } from '@nahstelle/contract';
+import { limits, type Inquiry } from '@nahstelle/contract';
+import { addDays } from 'date-fns/addDays';
 import { memo, useState, type ReactNode } from 'react';
 import { CompanyHeading } from '@/components/companies/CompanyHeading';
 import { DocumentRow } from '@/components/documents/DocumentRow';
 import { NoteDialog } from '@/components/form/NoteDialog';
 import { ProfileSummary } from '@/components/profile/ProfileSummary';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Fact, Meta } from '@/components/ui/Fact';
-import { Card, Row } from '@/components/ui/Layout';
+import { Card, Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { Look } from '@/constants/statuses';
 import { useAnswerInquiry } from '@/hooks/talent';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
 import { showFailure } from '@/services/toast';
 import { useRole } from '@/stores/session';
 import { joined } from '@/utils/describe';
-
-const looks: Record<InquiryState, Look> = {
-  pending: { tone: 'warning', icon: 'time-outline' },
-  accepted: { tone: 'success', icon: 'checkmark' },
-  declined: { tone: 'quiet', icon: 'close' },
-  expired: { tone: 'quiet', icon: 'time-outline' },
-};
+import { InquiryBadge } from './InquiryBadge';
 
 function Answer({ inquiry }: { inquiry: Inquiry }): ReactNode {
   const { t } = useText();
@@ -61,26 +54,41 @@ export const InquiryCard = memo(function InquiryCard({ item }: { item: Inquiry }
   const received = useRole() === 'candidate';
   const [profileShown, setProfileShown] = useState(false);
   const { state, candidate, conversationId, postingId, postingTitle } = item;
+  const expiresAt = addDays(item.createdAt, limits.inquiryDays).toISOString();
   const name = candidate ? `${candidate.profile.firstName} ${candidate.profile.lastName}`.trim() : item.initials;
   return (
     <Card>
       {received ? (
-        <CompanyHeading company={item.company} title={joined(item.contact.name, item.contact.jobTitle)} />
+        <CompanyHeading company={item.company} title={postingTitle ?? t('talent.interested')} />
       ) : (
         <Text variant="section">{name}</Text>
       )}
       <Row wrap>
-        <Badge {...looks[state]} label={t(`talent.state_${state}`)} />
-        <Meta icon="calendar-outline" text={format.date(item.createdAt)} />
+        <InquiryBadge state={state} />
+        <Meta
+          icon="calendar-outline"
+          text={
+            state === 'pending'
+              ? t('talent.openUntil', { date: format.date(expiresAt) })
+              : format.date(item.answeredAt ?? expiresAt)
+          }
+        />
       </Row>
-      <Text selectable>{item.message}</Text>
+      <Column gap={2}>
+        <Text variant="lead" selectable>
+          {item.message}
+        </Text>
+        <Text variant="meta" tone="quiet">
+          {joined(item.contact.name, item.contact.jobTitle, format.date(item.createdAt))}
+        </Text>
+      </Column>
       <Fact icon="chatbubble-outline" label={t('talent.reason')} value={item.reason} />
       {postingId && postingTitle && (
         <Button
           small
           kind="outline"
           icon="megaphone-outline"
-          label={postingTitle}
+          label={received ? t('application.toPosting') : postingTitle}
           onPress={() => go.to('Posting', { id: postingId })}
         />
       )}

@@ -9,10 +9,11 @@ import { PostingPicker } from '@/components/review/PostingPicker';
 import { Button } from '@/components/ui/Button';
 import { Card, Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useSendInquiry } from '@/hooks/talent';
+import { useInquiries, useSendInquiry } from '@/hooks/talent';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import { showSuccess } from '@/services/toast';
+import { InquiryBadge } from './InquiryBadge';
 
 function InquiryDialog({ talent, onClose }: { talent: Talent; onClose: () => void }): ReactNode {
   const { t } = useText();
@@ -44,20 +45,24 @@ export const TalentCard = memo(function TalentCard({ item }: { item: Talent }): 
   const { t } = useText();
   // The list reuses cards for other people, so the dialog holds on to its own.
   const [asked, setAsked] = useState<Talent>();
+  const state = useInquiries().data?.find(({ candidateId }) => candidateId === item.id)?.state;
   return (
-    <Card testID="talent">
+    <Card testID="talent" style={{ flexGrow: 1 }}>
       <Row spread wrap>
         <Column gap={0}>
           <Text variant="section">{item.initials}</Text>
           {item.postcodeArea && <Text tone="quiet">{t('talent.area', { area: item.postcodeArea })}</Text>}
         </Column>
-        <Button
-          small
-          kind="outline"
-          label={t('talent.sendInquiry')}
-          fullLabel={`${t('talent.sendInquiry')}: ${item.initials}`}
-          onPress={() => setAsked(item)}
-        />
+        {state && <InquiryBadge state={state} />}
+        {state !== 'pending' && (
+          <Button
+            small
+            kind="outline"
+            label={t('talent.sendInquiry')}
+            fullLabel={`${t('talent.sendInquiry')}: ${item.initials}`}
+            onPress={() => setAsked(item)}
+          />
+        )}
       </Row>
       <SkillFacts {...item} />
       <WishFacts {...item} />

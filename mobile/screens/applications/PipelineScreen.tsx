@@ -1,10 +1,12 @@
-import { limits, type ApplicationSummary } from '@nahstelle/contract';
+import type { ApplicationSummary } from '@nahstelle/contract';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
-import { TickingContext, type Ticking } from '@/components/review/ApplicantCard';
+import { useWindowDimensions } from 'react-native';
 import { BulkReject } from '@/components/review/BulkReject';
-import { PipelineLanes } from '@/components/review/PipelineLanes';
+import { PipelineBoard } from '@/components/review/PipelineBoard';
+import { PipelineList } from '@/components/review/PipelineList';
 import { PostingPicker } from '@/components/review/PostingPicker';
+import { TickingContext, tickingOf } from '@/components/review/ticking';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
@@ -17,56 +19,84 @@ import { useDebounced } from '@/hooks/useDebounced';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
 import type { TabParams } from '@/navigation/routes';
+import { joined } from '@/utils/describe';
+import { lanes } from '@/utils/lanes';
+
+/** Five columns need more room than the top bar does. */
+const BOARD_FROM = 1000;
 
 export function PipelineScreen(): ReactNode {
   const { t } = useText();
-  const postingId = useRoute<RouteProp<TabParams, 'Applications'>>().params?.postingId;
+  const asBoard = useWindowDimensions().width >= BOARD_FROM;
+  const { params } = useRoute<RouteProp<TabParams, 'Applications'>>();
+  const postingId = params?.postingId;
+  const lane = lanes.find((name) => name === params?.lane) ?? 'open';
   const posting = usePosting(postingId).data;
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim()) || undefined;
   const [pickingPosting, setPickingPosting] = useState(false);
   const [ticked, setTicked] = useState<ApplicationSummary[]>();
+  const ticking = useMemo(() => ticked && tickingOf(ticked, setTicked), [ticked]);
 
-  const ticking = useMemo((): Ticking | undefined => {
-    if (!ticked) return undefined;
-    const toggle = (application: ApplicationSummary): void => {
-      const others = ticked.filter(({ id }) => id !== application.id);
-      setTicked(others.length < ticked.length ? others : [...ticked, application].slice(0, limits.bulkReject));
-    };
-    return { ticked, toggle };
-  }, [ticked]);
-
-  const showPosting = (id: string | undefined): void => {
+  const show = (change: TabParams['Applications']): void => {
     setPickingPosting(false);
-    go.tab('Applications', { postingId: id });
+    go.tab('Applications', { ...params, ...change });
   };
+  const byPosting = {
+    icon: 'options-outline',
+    label: t('review.byPosting'),
+    onPress: () => setPickingPosting(true),
+  } as const;
 
   return (
     <Screen
       title={t('nav.applications')}
       width="page"
       holdsList
-      actions={!ticked && <Button kind="plain" label={t('review.select')} onPress={() => setTicked([])} />}
+      actions={
+        <Button
+          kind="plain"
+          label={t(ticked ? 'review.endSelecting' : 'review.select')}
+          onPress={() => setTicked(ticked ? undefined : [])}
+        />
+      }
       footer={ticked && <BulkReject ticked={ticked} onDone={() => setTicked(undefined)} />}
     >
       <Column gap={4} style={{ paddingHorizontal: sizes.gutter }}>
         <Row>
           <SearchField label={t('review.search')} value={typed} onChange={setTyped} />
-          <IconButton
-            icon="options-outline"
-            label={t('review.byPosting')}
-            active={Boolean(postingId)}
-            onPress={() => setPickingPosting(true)}
-          />
+          {asBoard ? (
+            <>
+              <Chip
+                role="checkbox"
+                icon="hand-right-outline"
+                label={t('home.waiting')}
+                selected={lane === 'waiting'}
+                onPress={() => show({ lane: lane === 'waiting' ? undefined : 'waiting' })}
+              />
+              <Chip {...byPosting} />
+            </>
+          ) : (
+            <IconButton {...byPosting} active={Boolean(postingId)} />
+          )}
         </Row>
         {posting && (
           <Row>
-            <Chip selected icon="close" label={posting.title} onPress={() => showPosting(undefined)} />
+            <Chip
+              selected
+              icon="close"
+              label={joined(posting.title, posting.place)}
+              onPress={() => show({ postingId: undefined })}
+            />
           </Row>
         )}
       </Column>
       <TickingContext value={ticking}>
-        <PipelineLanes filters={{ postingId, q }} />
+        {asBoard ? (
+          <PipelineBoard postingId={postingId} q={q} waiting={lane === 'waiting' || undefined} />
+        ) : (
+          <PipelineList postingId={postingId} q={q} shown={lane} onShow={(next) => show({ lane: next })} />
+        )}
       </TickingContext>
       {pickingPosting && (
         <Dialog title={t('review.byPosting')} onClose={() => setPickingPosting(false)}>
@@ -74,7 +104,7 @@ export function PipelineScreen(): ReactNode {
             status="published,paused,closed"
             noneLabel={t('review.allPostings')}
             value={postingId}
-            onChange={showPosting}
+            onChange={(id) => show({ postingId: id })}
           />
         </Dialog>
       )}

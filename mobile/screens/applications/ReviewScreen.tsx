@@ -1,49 +1,38 @@
-import { isOpen, type Application } from '@nahstelle/contract';
+import { isOpen, type Application, type ApplicationStatus } from '@nahstelle/contract';
 import { useState, type ReactNode } from 'react';
+import { ApplicationPage } from '@/components/applications/ApplicationPage';
 import { OfferSection } from '@/components/applications/OfferSection';
+import { PostingLink } from '@/components/applications/PostingLink';
 import { SentSection } from '@/components/applications/SentSection';
 import { StatusCard } from '@/components/applications/StatusCard';
 import { TaskSection } from '@/components/applications/TaskSection';
 import { Timeline } from '@/components/applications/Timeline';
 import { ChatButton } from '@/components/chat/ChatButton';
 import { ProfileSummary } from '@/components/profile/ProfileSummary';
+import { ApplicantHeading } from '@/components/review/ApplicantHeading';
+import { EarlierAttempts } from '@/components/review/EarlierAttempts';
+import { GiveTask } from '@/components/review/GiveTask';
 import { InterviewControls } from '@/components/review/InterviewControls';
 import { MoveButtons } from '@/components/review/MoveButtons';
-import { MoveDialog, type PlannedMove } from '@/components/review/MoveDialog';
+import { MoveDialog } from '@/components/review/MoveDialog';
+import { NextWaiting } from '@/components/review/NextWaiting';
 import { PrivateNotes } from '@/components/review/PrivateNotes';
-import { TaskDialog } from '@/components/review/TaskDialog';
-import { Button } from '@/components/ui/Button';
-import { Column, Section, TwoColumns } from '@/components/ui/Layout';
-import { LinkRow } from '@/components/ui/LinkRow';
+import { ReviewPrompts } from '@/components/review/ReviewPrompts';
+import { Column, Row, Section } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { usable, WhenLoaded } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
+import { Loading, usable } from '@/components/ui/States';
 import { useApplication } from '@/hooks/applications';
 import { useText } from '@/hooks/useText';
-import { go } from '@/navigation/go';
 import type { ScreenProps } from '@/navigation/routes';
-import { joined } from '@/utils/describe';
 
-function Details({ application }: { application: Application }): ReactNode {
-  const { t, words, format } = useText();
-  const [addingTask, setAddingTask] = useState(false);
-  const { id, status, review, candidateName } = application;
-  const main = (
+function Main({ application }: { application: Application }): ReactNode {
+  const { t } = useText();
+  const { review, candidateName } = application;
+  return (
     <>
-      <StatusCard application={application} role="recruiter">
-        {isOpen(status) && (
-          <Button
-            small
-            kind="outline"
-            icon="clipboard-outline"
-            label={t('review.addTask')}
-            onPress={() => setAddingTask(true)}
-          />
-        )}
-      </StatusCard>
-      {status === 'interview' && <InterviewControls application={application} />}
       <OfferSection application={application} />
-      <TaskSection tasks={application.tasks} open={isOpen(status)} />
+      <InterviewControls application={application} />
+      <TaskSection application={application} />
       {candidateName !== null && <SentSection title={t('review.letterAndDocuments')} {...application} />}
       {review?.profile && (
         <Section title={t('nav.profile')}>
@@ -52,60 +41,55 @@ function Details({ application }: { application: Application }): ReactNode {
       )}
     </>
   );
-  const side = (
+}
+
+function Side({ application }: { application: Application }): ReactNode {
+  const { id, review, candidateName } = application;
+  return (
     <>
       <Timeline events={application.timeline} />
       {candidateName !== null && <PrivateNotes applicationId={id} notes={review?.notes ?? []} />}
-      <Column>
-        {review?.earlierAttempts.map((earlier) => (
-          <LinkRow
-            key={earlier.id}
-            icon="time-outline"
-            title={t('review.earlierAttempt')}
-            detail={joined(format.date(earlier.createdAt), words.status[earlier.status])}
-            onPress={() => go.to('Application', { id: earlier.id })}
-          />
-        ))}
-        <LinkRow
-          icon="megaphone-outline"
-          title={t('application.toPosting')}
-          detail={joined(t(`posting.status_${application.postingStatus}`), application.contact?.name)}
-          onPress={() => go.to('Posting', { id: application.postingId })}
-        />
+      <Column gap={8}>
+        {review && <EarlierAttempts attempts={review.earlierAttempts} />}
+        <PostingLink application={application} />
       </Column>
-    </>
-  );
-  return (
-    <>
-      <Column gap={0}>
-        <Text variant="title" heading={2}>
-          {candidateName ?? t('review.deletedCandidate')}
-        </Text>
-        <Text variant="lead" tone="quiet">
-          {application.postingTitle}
-        </Text>
-      </Column>
-      <TwoColumns main={main} side={side} />
-      {addingTask && <TaskDialog applicationId={id} onClose={() => setAddingTask(false)} />}
     </>
   );
 }
 
 export function ReviewScreen({ route }: ScreenProps<'Application'>): ReactNode {
   const { t } = useText();
-  const source = useApplication(route.params.id);
-  const loaded = usable(source);
-  const [planned, setPlanned] = useState<PlannedMove>();
+  const { id } = route.params;
+  const { source, summary } = useApplication(id);
+  const application = usable(source);
+  const open = application && isOpen(application.status);
+  const [planned, setPlanned] = useState<ApplicationStatus>();
   return (
     <Screen
       title={t('application.title')}
       width="page"
       onRefresh={source.refetch}
-      actions={loaded?.canChat && <ChatButton round applicationId={loaded.id} />}
-      footer={loaded && isOpen(loaded.status) && <MoveButtons application={loaded} onPlan={setPlanned} />}
+      actions={<NextWaiting after={id} />}
+      footer={open && <MoveButtons application={application} onPlan={setPlanned} />}
     >
-      <WhenLoaded source={source}>{(application) => <Details application={application} />}</WhenLoaded>
-      {planned && <MoveDialog {...planned} onClose={() => setPlanned(undefined)} />}
+      {summary ? (
+        <ApplicationPage source={source} heading={<ApplicantHeading application={summary} />} Main={Main} Side={Side}>
+          <StatusCard application={summary} role="recruiter">
+            {application && <ReviewPrompts application={application} />}
+            {(open || application?.canChat) && (
+              <Row wrap>
+                {application.canChat && <ChatButton small grow applicationId={id} />}
+                {open && <GiveTask applicationId={id} />}
+              </Row>
+            )}
+          </StatusCard>
+        </ApplicationPage>
+      ) : (
+        <Loading of={source} />
+      )}
+      {planned && application && (
+        <MoveDialog to={planned} application={application} onClose={() => setPlanned(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -4,15 +4,19 @@ import { Composer } from '@/components/chat/Composer';
 import { Thread } from '@/components/chat/Thread';
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
-import { Loading, usable } from '@/components/ui/States';
-import { useConversation } from '@/hooks/chat';
+import { Loading } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { sizes } from '@/constants/theme';
+import { useConversation, useSubject, useThread } from '@/hooks/chat';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   const { t } = useText();
-  const source = useConversation(route.params.id);
-  const conversation = usable(source);
+  const { id } = route.params;
+  const { source, conversation } = useConversation(id);
+  const thread = useThread(id);
+  const subject = useSubject(conversation);
   if (!conversation) {
     return (
       <Screen title={t('chat.open')}>
@@ -20,7 +24,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
       </Screen>
     );
   }
-  const { id, partnerName, ended } = conversation;
+  const { partnerName, ended } = conversation;
   return (
     <Screen
       title={partnerName}
@@ -34,7 +38,18 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
         )
       }
     >
-      <Thread conversationId={id} />
+      {subject ? (
+        <Text
+          variant="meta"
+          tone="quiet"
+          centred
+          numberOfLines={2}
+          style={{ flexShrink: 0, marginHorizontal: sizes.gutter }}
+        >
+          {subject}
+        </Text>
+      ) : null}
+      <Thread thread={thread} />
     </Screen>
   );
 }

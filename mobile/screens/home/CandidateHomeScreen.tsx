@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { InterviewCard } from '@/components/applications/InterviewCard';
+import { CarryOn } from '@/components/home/CarryOn';
 import { News } from '@/components/home/News';
 import { TasksStrip } from '@/components/home/TasksStrip';
 import { Unread } from '@/components/home/Unread';
 import { Section, TwoColumns } from '@/components/ui/Layout';
-import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
 import { StaleNotice } from '@/components/ui/States';
-import { useAccount } from '@/hooks/account';
+import { useAccount, useNotices } from '@/hooks/account';
 import { useInterviews, useTasks } from '@/hooks/applications';
 import { useProfile } from '@/hooks/profile';
 import { useText } from '@/hooks/useText';
-import { go } from '@/navigation/go';
+import { useIsWide } from '@/hooks/useTheme';
 import { refresh } from '@/services/cache';
 
 export function CandidateHomeScreen(): ReactNode {
@@ -21,35 +21,26 @@ export function CandidateHomeScreen(): ReactNode {
   const displayName = useAccount().data?.user.displayName;
   const name = profile?.firstName || displayName?.split(' ')[0];
   const interview = useInterviews().data?.find(({ state }) => state === 'confirmed');
+  const wide = useIsWide();
+  // Without news, the main column would stand empty beside the links.
+  const hasNews = Boolean(useNotices().data?.length);
+  const next = interview && (
+    <Section title={t('home.nextInterview')}>
+      <InterviewCard item={interview} />
+    </Section>
+  );
   const main = (
     <>
       <Unread />
-      {interview && (
-        <Section title={t('home.nextInterview')}>
-          <InterviewCard item={interview} />
-        </Section>
-      )}
-      <News />
+      {!wide && next}
+      {hasNews ? <News /> : <CarryOn />}
     </>
   );
   const side = (
-    <Section title={t('home.carryOn')}>
-      <LinkRow
-        icon="map-outline"
-        title={t('home.findPostings')}
-        detail={t('home.findPostingsHint')}
-        onPress={() => go.tab('Map')}
-      />
-      {profile && profile.completeness < 100 && (
-        <LinkRow
-          icon="person-outline"
-          title={t('home.completeProfile')}
-          detail={t('profile.completeness', { percent: profile.completeness })}
-          onPress={() => go.tab('Profile')}
-        />
-      )}
-      <LinkRow icon="bookmark-outline" title={t('posting.savedTitle')} onPress={() => go.to('Saved')} />
-    </Section>
+    <>
+      {wide && next}
+      {hasNews && <CarryOn />}
+    </>
   );
   return (
     <Screen

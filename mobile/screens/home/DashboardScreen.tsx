@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 import { InterviewCard } from '@/components/applications/InterviewCard';
+import { AllClear } from '@/components/home/AllClear';
+import { Funnel } from '@/components/home/Funnel';
+import { News } from '@/components/home/News';
 import { Unread } from '@/components/home/Unread';
 import { OwnPostingCard } from '@/components/postings/OwnPostingCard';
 import { PublishingBlocked } from '@/components/postings/PublishingBlocked';
@@ -12,40 +15,49 @@ import { EmptyState, StaleNotice } from '@/components/ui/States';
 import { useApplicationCounts, useApplications, useInterviews } from '@/hooks/applications';
 import { useOwnPostings } from '@/hooks/postings';
 import { useText } from '@/hooks/useText';
+import { useIsWide } from '@/hooks/useTheme';
 import { go } from '@/navigation/go';
 import { refresh } from '@/services/cache';
+import { laneLabel } from '@/utils/lanes';
 
 const SHOWN = 5;
 
 export function DashboardScreen(): ReactNode {
-  const { t } = useText();
+  const texts = useText();
+  const { t } = texts;
+  const wide = useIsWide();
   const waiting = useApplications({ waiting: true, limit: SHOWN });
-  const waitingCount = useApplicationCounts()?.waiting;
-  const interviews = useInterviews({ limit: SHOWN });
+  const counts = useApplicationCounts();
+  const interviews = useInterviews({ limit: 3 });
   const postings = useOwnPostings({ limit: SHOWN });
   const newPosting = (): void => go.to('NewPosting');
   const first = postings.data?.length === 0;
 
   const main = (
-    <Section
-      title={waitingCount ? `${t('home.waiting')} (${waitingCount})` : t('home.waiting')}
-      action={
-        <Button
-          kind="plain"
-          label={t('common.all')}
-          fullLabel={t('home.allApplications')}
-          onPress={() => go.tab('Applications')}
-        />
-      }
-    >
-      <ShortList list={waiting} Item={ApplicantCard} empty={t('home.nothingWaits')} />
-    </Section>
+    <>
+      <Section
+        title={laneLabel('waiting', counts, texts)}
+        action={
+          <Button
+            kind="plain"
+            label={t('common.all')}
+            fullLabel={t('home.allApplications')}
+            onPress={() => go.tab('Applications', counts?.waiting ? { lane: 'waiting' } : {})}
+          />
+        }
+      >
+        {waiting.data?.length === 0 && <AllClear text={t('home.nothingWaits')} />}
+        <ShortList list={waiting} Item={ApplicantCard} most={SHOWN} />
+      </Section>
+      {wide && <News />}
+    </>
   );
   const side = (
     <>
       <Section title={t('home.interviews')}>
         <ShortList list={interviews} Item={InterviewCard} empty={t('interview.none')} />
       </Section>
+      {!wide && <News />}
       <Section
         title={t('home.postings')}
         action={
@@ -76,7 +88,10 @@ export function DashboardScreen(): ReactNode {
           <Button icon="add" label={t('editor.new')} onPress={newPosting} />
         </EmptyState>
       ) : (
-        <TwoColumns main={main} side={side} />
+        <>
+          <Funnel counts={counts} />
+          <TwoColumns main={main} side={side} />
+        </>
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { InquiryCard } from '@/components/talent/InquiryCard';
 import { Button } from '@/components/ui/Button';
@@ -15,7 +16,10 @@ export function InquiriesScreen(): ReactNode {
   const recruiter = useRole() === 'recruiter';
   const inquiries = useInquiries();
   const { mutate: readNotices } = useReadNotices();
-  useEffect(() => readNotices({ body: { inquiries: true } }), [readNotices, inquiries.data]);
+  const seen = useIsFocused() && inquiries.data;
+  useEffect(() => {
+    if (seen) readNotices({ body: { inquiries: true } });
+  }, [readNotices, seen]);
   const empty = (
     <EmptyState icon="mail-outline" text={t(recruiter ? 'talent.noneSent' : 'talent.noneReceived')}>
       <Button

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
 import { useAccount } from '@/hooks/account';
 import { useTalent } from '@/hooks/talent';
+import { useColumns } from '@/hooks/useColumns';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
 import type { Centre } from '@/stores/search';
@@ -20,6 +21,7 @@ import { countActiveFilters, noFilters, talentParams } from '@/utils/filters';
 
 function TalentSearch(): ReactNode {
   const { t } = useText();
+  const columns = useColumns();
   const [filters, setFilters] = useState(noFilters);
   const [centre, setCentre] = useState<Centre>();
   const [dialog, setDialog] = useState<'place' | 'filters'>();
@@ -45,6 +47,7 @@ function TalentSearch(): ReactNode {
       <PagedList
         list={useTalent(query)}
         Item={TalentCard}
+        columns={columns}
         scrollsUpOn={JSON.stringify(query)}
         header={<Text tone="quiet">{t('talent.privacy')}</Text>}
         empty={<EmptyState icon="people-outline" text={t('talent.none')} />}
@@ -69,6 +72,7 @@ export function TalentScreen(): ReactNode {
   return (
     <Screen
       title={t('talent.title')}
+      width="page"
       holdsList={!blocked}
       actions={<Button kind="plain" label={t('talent.inquiries')} onPress={() => go.to('Inquiries')} />}
     >

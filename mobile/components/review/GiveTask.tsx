@@ -1,23 +1,28 @@
-import { date, orBlank, taskInput } from '@nahstelle/contract';
+import { date, fault, orBlank, taskInput } from '@nahstelle/contract';
 import { endOfDay } from 'date-fns/endOfDay';
+import { isFuture } from 'date-fns/isFuture';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { DueDate } from '@/components/applications/TaskSection';
+import { DueDate } from '@/components/applications/DueDate';
 import { DateField, SwitchField, TextField } from '@/components/form/fields';
 import { FormDialog } from '@/components/form/FormDialog';
+import { Button } from '@/components/ui/Button';
+import { Meta } from '@/components/ui/Fact';
 import { useApplicationAction } from '@/hooks/applications';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import { CandidatePreview } from './CandidatePreview';
 
-const dueDay = orBlank(date.transform((day) => endOfDay(parseISO(day)).toISOString()));
+const dueDay = orBlank(
+  date.transform((day) => endOfDay(parseISO(day)).toISOString()).refine(isFuture, fault('in_the_past'))
+);
 const taskForm = taskInput.extend({ dueAt: dueDay });
 
-export function TaskDialog({ applicationId, onClose }: { applicationId: string; onClose: () => void }): ReactNode {
+function TaskDialog({ applicationId, onClose }: { applicationId: string; onClose: () => void }): ReactNode {
   const { t } = useText();
   const form = useSchemaForm(taskForm, { title: '', dueAt: '', needsDocument: false });
-  const { title, dueAt } = useWatch({ control: form.control });
+  const { title, dueAt, needsDocument } = useWatch({ control: form.control });
   const add = useApplicationAction('addTask');
   return (
     <FormDialog
@@ -32,7 +37,26 @@ export function TaskDialog({ applicationId, onClose }: { applicationId: string; 
       <SwitchField form={form} name="needsDocument" label={t('review.taskNeedsDocument')} />
       <CandidatePreview event={{ kind: 'task_added', subject: title || '…' }}>
         <DueDate dueAt={dueDay.safeParse(dueAt).data ?? null} />
+        {needsDocument && <Meta icon="attach" text={t('task.withDocument')} />}
       </CandidatePreview>
     </FormDialog>
+  );
+}
+
+export function GiveTask({ applicationId }: { applicationId: string }): ReactNode {
+  const { t } = useText();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        small
+        grow
+        kind="outline"
+        icon="clipboard-outline"
+        label={t('review.addTask')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && <TaskDialog applicationId={applicationId} onClose={() => setAsking(false)} />}
+    </>
   );
 }
