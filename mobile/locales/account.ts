@@ -4,8 +4,8 @@ export const auth = {
   welcomeTitle: ['Apprenticeships, jobs and internships near you', 'Ausbildung, Job und Praktikum in deiner Nähe'],
   promiseMap: ['All on one map', 'Alles auf einer Karte'],
   promiseMapHow: [
-    'See which companies around you are looking, and for whom.',
-    'Sieh, welche Betriebe um dich herum suchen, und wen.',
+    'See at a glance which companies around you are looking for people.',
+    'Sieh auf einen Blick, welche Betriebe um dich herum gerade Leute suchen.',
   ],
   promiseProfile: ['One profile is enough', 'Ein Profil genügt'],
   promiseProfileHow: [

@@ -24,14 +24,19 @@ const markers: [IconName, left: DimensionValue, top: DimensionValue][] = [
   ['briefcase-outline', '29%', '33%'],
   ['construct-outline', '57%', '11%'],
   ['laptop-outline', '76%', '32%'],
+  // These would lie under a small picture's card.
+  ['flask-outline', '61%', '53%'],
+  ['compass-outline', '21%', '56%'],
 ];
 
 /** The product in one drawing: postings around you, and an application on its way. Its text is part of the picture. */
-export function WelcomePicture({ height }: { height: number }): ReactNode {
+export function WelcomePicture({ large }: { large?: boolean }): ReactNode {
   const styles = useStyles();
   const { t } = useText();
   const { scheme } = useTheme();
-  const reach = height * 0.95;
+  const height = large ? 440 : 210;
+  const scale = large ? 1.3 : 1;
+  const reach = large ? 340 : 200;
   return (
     <View aria-hidden style={[styles.ground, { height }]}>
       <View style={[styles.line, styles.river, { backgroundColor: mapPalettes[scheme].water }]} />
@@ -40,15 +45,22 @@ export function WelcomePicture({ height }: { height: number }): ReactNode {
       ))}
       <View style={[styles.centred, styles.reach, { width: reach, height: reach, margin: -reach / 2 }]} />
       <View style={[styles.centred, styles.me]} />
-      {markers.map(([icon, left, top]) => {
+      {markers.slice(0, large ? undefined : 4).map(([icon, left, top]) => {
         const chosen = icon === 'construct-outline';
         return (
-          <View key={icon} style={[styles.marker, chosen && styles.chosen, { left, top }]}>
+          <View
+            key={icon}
+            style={[
+              styles.marker,
+              chosen && styles.chosen,
+              { left, top, transform: [{ scale: chosen ? scale * 1.2 : scale }] },
+            ]}
+          >
             <Icon name={icon} color={chosen ? 'onAccent' : 'accent'} />
           </View>
         );
       })}
-      <Column gap={8} style={styles.card}>
+      <Column gap={8} style={[styles.card, { marginBottom: large ? 36 : 12, transform: [{ scale }] }]}>
         <Row gap={10}>
           <View style={styles.status}>
             <Icon name={statusLooks.interview.icon} color={statusLooks.interview.tone} />
@@ -89,16 +101,18 @@ const useStyles = themedStyles((colors) => ({
   me: { width: 20, height: 20, margin: -10, borderWidth: 3, borderColor: colors.card, backgroundColor: colors.mark },
   marker: {
     position: 'absolute',
-    padding: 7,
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: 10,
     borderWidth: 2,
     borderColor: colors.mark,
     backgroundColor: colors.card,
   },
-  chosen: { borderColor: colors.card, backgroundColor: colors.accent, transform: [{ scale: 1.2 }] },
+  chosen: { borderColor: colors.card, backgroundColor: colors.accent },
   card: {
     width: 264,
-    marginBottom: '4%',
     padding: 10,
     borderRadius: sizes.radius,
     borderWidth: 1,

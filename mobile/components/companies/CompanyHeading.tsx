@@ -28,7 +28,7 @@ export function CompanyHeading({ company, title, linked = true }: CompanyHeading
         <Text variant="lead" weight="medium" tone="accent">
           {company.name}
         </Text>
-        <Icon name="chevron-forward" size={16} color="accent" />
+        {linked && <Icon name="chevron-forward" size={16} color="accent" />}
       </Touchable>
     </CompanyIdentity>
   );

@@ -7,24 +7,22 @@ import { usePostingsOf } from '@/hooks/search';
 import { useText } from '@/hooks/useText';
 import { MeasuredPostingCard } from './PostingCard';
 
-/** Says that a posting is paused or closed, and offers the newest of the company's others. */
-export function Unavailable({ posting: { id, status, companyId } }: { posting: PostingSummary }): ReactNode {
+export function Unavailable({ posting: { status } }: { posting: PostingSummary }): ReactNode {
   const { t } = useText();
-  const others = usePostingsOf({ companyId, limit: 2 }).data?.filter((other) => other.id !== id) ?? [];
+  const text = t(status === 'paused' ? 'posting.isPaused' : 'posting.isClosed');
+  return <Banner tone="warning" icon={postingLooks[status].icon} text={text} />;
+}
+
+/** The newest of the company's other postings, in place of one that is paused or closed. */
+export function Alternatives({ posting: { id, companyId } }: { posting: PostingSummary }): ReactNode {
+  const { t } = useText();
+  const others = usePostingsOf({ companyId, limit: 3 }).data?.filter((other) => other.id !== id);
+  if (!others?.length) return null;
   return (
-    <>
-      <Banner
-        tone="warning"
-        icon={postingLooks[status].icon}
-        text={t(status === 'paused' ? 'posting.isPaused' : 'posting.isClosed')}
-      />
-      {others.length > 0 && (
-        <Section title={t('posting.stillOpen')}>
-          {others.map((other) => (
-            <MeasuredPostingCard key={other.id} item={other} />
-          ))}
-        </Section>
-      )}
-    </>
+    <Section title={t('posting.stillOpen')}>
+      {others.map((other) => (
+        <MeasuredPostingCard key={other.id} item={other} />
+      ))}
+    </Section>
   );
 }

@@ -5,7 +5,7 @@ import { Person } from '@/components/companies/Person';
 import { TextField } from '@/components/form/fields';
 import { FormDialog } from '@/components/form/FormDialog';
 import { Button } from '@/components/ui/Button';
-import { Card, Row, Section } from '@/components/ui/Layout';
+import { Card, Section } from '@/components/ui/Layout';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { useChangeAccount, useDeleteAccount, useSignOut } from '@/hooks/account';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -70,26 +70,23 @@ export function AccountSettings({ account }: { account: Account | undefined }): 
           {changing === 'password' && <PasswordDialog needsCurrent={account.hasPassword} onClose={close} />}
         </>
       )}
-      <Row wrap>
+
+      <Button
+        kind="outline"
+        icon="log-out-outline"
+        label={t('settings.signOut')}
+        busy={signOut.isPending}
+        onPress={() => void signOut.mutateAsync().then(go.restart)}
+      />
+      {account && (
         <Button
-          grow
-          kind="outline"
-          icon="log-out-outline"
-          label={t('settings.signOut')}
-          busy={signOut.isPending}
-          onPress={() => void signOut.mutateAsync().then(go.restart)}
+          kind="plain"
+          danger
+          label={t('settings.delete')}
+          busy={deletion.isPending}
+          onPress={() => void deleteAccount(account.user.role).catch(() => undefined)}
         />
-        {account && (
-          <Button
-            grow
-            kind="plain"
-            danger
-            label={t('settings.delete')}
-            busy={deletion.isPending}
-            onPress={() => void deleteAccount(account.user.role).catch(() => undefined)}
-          />
-        )}
-      </Row>
+      )}
     </Section>
   );
 }

@@ -71,12 +71,12 @@ export function WelcomeScreen(): ReactNode {
         <Row gap={56} style={{ paddingVertical: 32 }}>
           {invitation}
           <Column grow>
-            <WelcomePicture height={440} />
+            <WelcomePicture large />
           </Column>
         </Row>
       ) : (
         <Column gap={16}>
-          <WelcomePicture height={210} />
+          <WelcomePicture />
           {invitation}
         </Column>
       )}

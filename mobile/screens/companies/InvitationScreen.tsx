@@ -75,7 +75,7 @@ export function InvitationScreen({ route }: ScreenProps<'Invitation'>): ReactNod
         <WhenLoaded source={preview} cards={1}>
           {({ company, email }) => (
             <>
-              <CompanyIdentity company={company}>
+              <CompanyIdentity narrow company={company}>
                 <Text tone="quiet">{t('company.invitesYou')}</Text>
               </CompanyIdentity>
               <NextStep token={token} email={email} />

@@ -6,7 +6,7 @@ import { CandidateActions } from '@/components/postings/CandidateActions';
 import { OwnerActions, OwnerStatus } from '@/components/postings/OwnerActions';
 import { ContactPerson, PostingText, Workplace } from '@/components/postings/PostingDetails';
 import { PostingFacts } from '@/components/postings/PostingFacts';
-import { Unavailable } from '@/components/postings/Unavailable';
+import { Alternatives, Unavailable } from '@/components/postings/Unavailable';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Row, TwoColumns } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -46,6 +46,7 @@ export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactNode {
   const role = useRole();
   const ownCompanyId = useAccount().data?.recruiter?.companyId;
   const own = posting?.companyId === ownCompanyId ? posting : undefined;
+  const gone = summary && summary.status !== 'published' && summary.companyId !== ownCompanyId;
   const share = useSharePosting();
   // The requirements need it: load it beside the posting, not after.
   useProfile();
@@ -67,13 +68,11 @@ export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactNode {
       {posting && <StaleNotice of={source} />}
       {summary && <CompanyHeading company={summary.company} title={summary.title} />}
       {own && <OwnerStatus posting={own} />}
+      {gone && <Unavailable posting={summary} />}
       {summary ? (
         <TwoColumns
           main={
             <>
-              {summary.status !== 'published' && summary.companyId !== ownCompanyId && (
-                <Unavailable posting={summary} />
-              )}
               {posting ? <PostingText posting={posting} /> : <PostingFacts posting={summary} />}
               {!posting && <Loading of={source} cards={2} />}
             </>
@@ -81,6 +80,7 @@ export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactNode {
           side={
             posting && (
               <>
+                {gone && <Alternatives posting={posting} />}
                 <Workplace posting={posting} />
                 <ContactPerson posting={posting} />
                 <SmallPrint posting={posting} />
