@@ -11,7 +11,7 @@ export async function layOutMap(): Promise<void> {
 export const camera = (): Region => screen.getByTestId('map').props.region;
 
 export function pan(change: Partial<Region>): void {
-  fireEvent(screen.getByTestId('map'), 'pan', { ...camera(), ...change });
+  fireEvent(screen.getByTestId('map'), 'pan', change);
 }
 
 /** What a screen reader says of each marker and cluster, sorted. */

@@ -24,7 +24,10 @@ export function until<T>(check: () => T, timeout?: number): Promise<T> {
   return waitFor(check, {
     timeout,
     interval: 25,
-    onTimeout: (error) => Object.assign(error, { message: `${error.message}\n\nShowing: ${shownTexts().join(' | ')}` }),
+    onTimeout: (error) => {
+      const message = `${error.message}\n\nShowing: ${shownTexts().join(' | ')}`;
+      return Object.assign(error, { message, stack: error.stack?.replace(error.message, () => message) });
+    },
   });
 }
 

@@ -7,7 +7,7 @@ test('a guest taps a company marker and opens its posting', async () => {
   await layOutMap();
   await tapMarker('Musterholz GmbH');
   await see(t('map.postingsHere', { count: 1 }));
-  await press(new RegExp(posting.title));
+  await press(new RegExp(`^${posting.title}`));
   await see(posting.description);
 });
 

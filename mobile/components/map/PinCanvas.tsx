@@ -1,25 +1,22 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import MapView, { Marker } from 'react-native-maps';
 import { useTheme } from '@/hooks/useTheme';
 import type { PinCanvasProps } from './canvas';
-import { googleMapProps, toGeo, toLatLng, toRegion } from './googleMap';
+import { googleMapProps, toGeo, toLatLng } from './googleMap';
+import { useGoogleCamera } from './useGoogleCamera';
 
 export function PinCanvas({ pins, focus, onPinMove }: PinCanvasProps): ReactNode {
   const { scheme, colors } = useTheme();
   const map = useRef<MapView>(null);
-  const [ready, setReady] = useState(false);
+  const camera = useGoogleCamera(map, focus);
   const movable = Boolean(onPinMove);
-  useEffect(() => {
-    if (ready) map.current?.animateToRegion(toRegion(focus), 300);
-  }, [ready, focus]);
   return (
     <MapView
       {...googleMapProps(scheme)}
+      {...camera}
       ref={map}
-      initialRegion={toRegion(focus)}
       scrollEnabled={movable}
       zoomEnabled={movable}
-      onMapReady={() => setReady(true)}
       onPress={({ nativeEvent }) => onPinMove?.(toGeo(nativeEvent.coordinate))}
     >
       {pins.map((pin, index) => (
@@ -28,6 +25,7 @@ export function PinCanvas({ pins, focus, onPinMove }: PinCanvasProps): ReactNode
           coordinate={toLatLng(pin)}
           pinColor={colors.mark}
           draggable={movable}
+          stopPropagation
           onDragEnd={({ nativeEvent }) => onPinMove?.(toGeo(nativeEvent.coordinate))}
         />
       ))}

@@ -5,9 +5,11 @@ import type { Bounds } from '@/utils/bounds';
 export interface MapCanvasProps {
   markers: Marker[];
   circle: { centre: Geo; radiusKm: number } | undefined;
-  focus: Bounds;
+  /** An area to fit, or a point to move to without zooming. The first is always an area. */
+  focus: Bounds | Geo;
   /** How much of the map's top and bottom edge lies under controls. */
   covered: { top: number; bottom: number };
+  /** The viewport is the part that is not covered. */
   onViewportChange: (viewport: Bounds, pannedByUser: boolean) => void;
   onMarkerPress: (members: Marker[]) => void;
   onBackgroundPress: () => void;
@@ -22,5 +24,5 @@ export interface PinCanvasProps {
 
 export const MAX_ZOOM = 17;
 /** Markers closer than this many points merge. */
-export const CLUSTER_RADIUS = 58;
+export const CLUSTER_RADIUS = 46;
 export const MARKER_SIZE = 56;

@@ -41,6 +41,9 @@ export function googleMapProps(scheme: Scheme): MapViewProps {
   return {
     provider: PROVIDER_GOOGLE,
     customMapStyle: mapStyles[scheme],
+    // Android would follow the system's theme, which need not be the app's.
+    userInterfaceStyle: 'light',
+    minZoomLevel: 4,
     maxZoomLevel: MAX_ZOOM + 1,
     rotateEnabled: false,
     pitchEnabled: false,

@@ -3,24 +3,26 @@ import { Pressable, View } from 'react-native';
 
 export const PROVIDER_GOOGLE = 'google';
 
-/** A camera with no picture. Like Google's view, it reports the end of every move. */
-export default function MapView({ ref, children, initialRegion, onMapReady, onRegionChangeComplete, ...props }: any) {
+/** A camera with no picture. Like Google's view, it reports the start and the end of every move. */
+export default function MapView({ ref, initialRegion, ...props }: any) {
   const [camera, setCamera] = useState({ region: initialRegion, isGesture: false });
-  useImperativeHandle(ref, () => ({ animateToRegion: (region: object) => setCamera({ region, isGesture: false }) }));
-  const reportReady = useEffectEvent(() => onMapReady?.());
-  const reportMove = useEffectEvent(() => onRegionChangeComplete?.(camera.region, { isGesture: camera.isGesture }));
-  useEffect(() => void reportReady(), []);
-  useEffect(() => void reportMove(), [camera]);
-  return (
-    <View
-      {...props}
-      testID="map"
-      region={camera.region}
-      onPan={(region: object) => setCamera({ region, isGesture: true })}
-    >
-      {children}
-    </View>
-  );
+  const move = (change: object, isGesture = false): void =>
+    setCamera(({ region }) => ({ region: { ...region, ...change }, isGesture }));
+  useImperativeHandle(ref, () => ({
+    animateToRegion: (region: object) => move(region),
+    animateCamera: ({ center }: { center: object }) => move(center),
+  }));
+  const reportReady = useEffectEvent(() => {
+    props.onLayout({ nativeEvent: { layout: { width: 390, height: 660 } } });
+    props.onMapReady();
+  });
+  const reportMove = useEffectEvent(() => {
+    props.onRegionChangeStart();
+    props.onRegionChangeComplete?.(camera.region, { isGesture: camera.isGesture });
+  });
+  useEffect(() => reportReady(), []);
+  useEffect(() => reportMove(), [camera]);
+  return <View {...props} testID="map" region={camera.region} onPan={(change: object) => move(change, true)} />;
 }
 
 export const Marker = jest.fn(function Marker({ ref, ...props }: any) {
