@@ -17,9 +17,12 @@ export function shareSockets(io: Server, databaseUrl: string | undefined, log: L
   pool.on('connect', (client) => client.once('end', () => setImmediate(giveBack, client)));
 
   io.adapter(createAdapter(pool, { errorHandler: (error) => logFailure(log, error, 'socket adapter') }));
+  // Waits for what is queued: a pool that ends leaves its queue hanging.
+  const flush = (): Promise<unknown> => pool.query('select').catch(() => undefined);
   return async () => {
-    await pool.query('select').catch(() => undefined);
+    await flush();
     await io.sockets.adapter.close();
+    await flush();
     await pool.end();
   };
 }

@@ -13,6 +13,10 @@ const ENVELOPE_BYTES = 16 * 1024;
 
 const named = z.object({ file: filledText(255) });
 
+/** Browsers percent-encode quotes in a file's name, and React Native all that is not ASCII. */
+const nameOf = ({ filename = '' }: MultipartFile): string =>
+  filename.replace(/(%[\da-f]{2})+/gi, (run) => unescape(run));
+
 /** Stops at the limit: by itself, the parser would read an upload of no declared length to its end. */
 function readBytes({ file }: MultipartFile): Promise<Buffer> {
   const refuse = (): unknown => file.destroy(Object.assign(new Error(), { statusCode: 413 }));
@@ -25,8 +29,7 @@ async function readParts(request: FastifyRequest): Promise<{ fields: object; fil
   let file: UploadedFile | undefined;
   try {
     for await (const part of request.parts()) {
-      // Browsers percent-encode quotes in a file's name, and React Native all that is not ASCII.
-      if (part.type === 'file') file = { name: unescape(part.filename ?? ''), bytes: await readBytes(part) };
+      if (part.type === 'file') file = { name: nameOf(part), bytes: await readBytes(part) };
       else fields.set(part.fieldname, part.value);
     }
   } catch (error) {
