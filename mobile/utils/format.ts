@@ -36,7 +36,8 @@ export function createFormats(locale: Locale): Formats {
   return {
     number: (value) => numbers.format(value),
     euros: (value) => (locale === 'de' ? `${numbers.format(value)}\u00a0€` : `€${numbers.format(value)}`),
-    distance: (km) => `${numbers.format(km < 10 ? km : Math.round(km))}\u00a0km`,
+    // Many points are a postcode's centre, so a figure below a kilometre would promise too much.
+    distance: (km) => `${km < 1 ? '<\u00a01' : numbers.format(km < 10 ? km : Math.round(km))}\u00a0km`,
     fileSize: (bytes) =>
       bytes < 2 ** 20 ? `${Math.ceil(bytes / 2 ** 10)} kB` : `${numbers.format(bytes / 2 ** 20)} MB`,
     month: (month) => month.split('-').reverse().join('/'),

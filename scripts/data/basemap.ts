@@ -15,19 +15,16 @@ import {
 import type { Area } from './areas';
 import { collection, requireInput, reshape, root, type Collection, type Feature, type Position } from './inputs';
 import type { PlacedLabel } from './labels';
-import type { Town } from './towns';
+import { naturalEarthLayers, type NaturalEarthLayer } from './natural-earth';
 import { waterLayers, type WaterLayer } from './water';
 
 /** For each level: how far a line may stray, in the level's coordinates, and the layers that it leaves out. */
 const details: { tolerance: number; without: LayerName[] }[] = [
-  { tolerance: 3, without: ['districts', 'municipalities'] },
-  { tolerance: 2, without: ['municipalities'] },
+  { tolerance: 3, without: ['districts', 'municipalities', 'towns', 'roads', 'motorways'] },
+  { tolerance: 2, without: ['municipalities', 'roads'] },
   { tolerance: 3, without: [] },
-  { tolerance: 4, without: ['rivers'] },
+  { tolerance: 4, without: [] },
 ];
-
-/** Inhabitants a square kilometre from which a municipality is tinted as built up. */
-const BUILT_UP = 650;
 
 type Features = Feature<object>[];
 
@@ -37,14 +34,12 @@ interface Slicer {
 
 /** Every border comes from the municipalities, so that the lines of all ranks meet exactly. */
 async function landLayers(
-  areas: Feature<Area>[],
-  towns: Town[]
-): Promise<Record<Exclude<LayerName, WaterLayer>, Features>> {
-  const populations = new Map(towns.map(({ key, population }) => [key, population]));
+  areas: Feature<Area>[]
+): Promise<Record<Exclude<LayerName, WaterLayer | NaturalEarthLayer>, Features>> {
   const input = collection(
     areas.map(({ properties: { key }, ...area }) => ({
       ...area,
-      properties: { state: key.slice(0, 2), district: key.slice(0, 5), population: populations.get(key) ?? 0 },
+      properties: { state: key.slice(0, 2), district: key.slice(0, 5) },
     }))
   );
   const shaped = async (commands: string): Promise<Features> => {
@@ -53,7 +48,6 @@ async function landLayers(
   };
   return {
     land: await shaped('-dissolve'),
-    towns: await shaped(`-filter 'population / (this.area / 1e6) >= ${BUILT_UP}' -dissolve`),
     municipalities: await shaped(`-innerlines where='A.district === B.district'`),
     districts: await shaped(`-dissolve district copy-fields=state -innerlines where='A.state === B.state'`),
     states: await shaped('-dissolve state -lines'),
@@ -81,9 +75,9 @@ function labelsOf(labels: PlacedLabel[], level: Level, x: number, y: number): La
 }
 
 /** Writes the browser's base map and returns its size in bytes. */
-export async function writeBaseMap(areas: Feature<Area>[], towns: Town[], labels: PlacedLabel[]): Promise<number> {
+export async function writeBaseMap(areas: Feature<Area>[], labels: PlacedLabel[]): Promise<number> {
   const slice = requireInput<(features: object, options: object) => Slicer>('geojson-vt');
-  const layers = { ...(await landLayers(areas, towns)), ...(await waterLayers()) };
+  const layers = { ...(await landLayers(areas)), ...(await naturalEarthLayers()), ...(await waterLayers()) };
   const folder = join(root, 'mobile/public/basemap');
   rmSync(folder, { recursive: true, force: true });
   mkdirSync(folder, { recursive: true });

@@ -12,5 +12,5 @@ const towns = await buildTowns(municipalities);
 const postcodes = buildPostcodes(towns);
 writePlaceTable(towns.all, postcodes);
 console.log(`server/data: ${postcodes.length} postcodes, ${towns.all.length} towns`);
-const bytes = await writeBaseMap(municipalities, towns.all, placeLabels(towns.all, postcodes));
+const bytes = await writeBaseMap(municipalities, placeLabels(towns.all, postcodes));
 console.log(`mobile/public/basemap: ${(bytes / 1e6).toFixed(1)} MB`);

@@ -107,7 +107,7 @@ export function MapCanvas({
         radius: circle.radiusKm * 1000,
         color: colors.mark,
         weight: 2,
-        fillOpacity: 0.04,
+        fill: false,
         interactive: false,
         className: 'search-radius',
       }),

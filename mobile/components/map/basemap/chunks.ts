@@ -21,7 +21,8 @@ export const levels: Level[] = [
   { fromZoom: 11, chunkZoom: 9, extent: 4096, x: [264, 277], y: [161, 179] },
 ];
 
-export const layerNames = ['sea', 'land', 'towns', 'lakes', 'rivers', 'municipalities', 'districts', 'states'] as const;
+// prettier-ignore
+export const layerNames = ['sea', 'land', 'towns', 'lakes', 'rivers', 'roads', 'motorways', 'municipalities', 'districts', 'states'] as const;
 export type LayerName = (typeof layerNames)[number];
 
 /** A line, or a polygon's rings. Each is x and y of its first point, then the steps to each next one. */

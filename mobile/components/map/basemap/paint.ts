@@ -13,15 +13,19 @@ interface Style {
   toZoom?: number;
 }
 
-/** Bottom to top. Rivers and lakes are drawn only as far in as their rough outlines hold true. */
+/** Bottom to top. Roads, rivers and lakes are drawn only as far in as their rough outlines hold true. */
 const styles: Style[] = [
   { layer: 'sea', fill: 'water' },
   { layer: 'land', fill: 'land' },
-  { layer: 'towns', fill: 'town', fromZoom: 6 },
+  { layer: 'towns', fill: 'town' },
   { layer: 'municipalities', stroke: 'border', width: 0.6, fromZoom: 10 },
   { layer: 'districts', stroke: 'border', width: 1.1, fromZoom: 8 },
-  { layer: 'rivers', stroke: 'water', width: 2, fromZoom: 6, toZoom: 9.75 },
-  { layer: 'lakes', fill: 'water', toZoom: 12 },
+  { layer: 'rivers', stroke: 'water', width: 1.5, toZoom: 9 },
+  { layer: 'rivers', stroke: 'water', width: 5, fromZoom: 9, toZoom: 13.5 },
+  { layer: 'lakes', fill: 'water', toZoom: 13.5 },
+  { layer: 'roads', stroke: 'road', width: 1.6, toZoom: 13.5 },
+  { layer: 'motorways', stroke: 'motorway', width: 1.2, toZoom: 9 },
+  { layer: 'motorways', stroke: 'motorway', width: 2.6, fromZoom: 9, toZoom: 13.5 },
   { layer: 'states', stroke: 'stateBorder', width: 1.1 },
 ];
 
@@ -74,7 +78,7 @@ export function paintTile(
   zoom: number,
   colors: BaseMapColors
 ): void {
-  context.lineJoin = 'bevel';
+  context.lineJoin = 'round';
   for (const { layer, fill, stroke, width = 1, fromZoom = 0, toZoom = zoom } of styles) {
     if (zoom < fromZoom || zoom > toZoom) continue;
     trace(context, cutout, layer);
