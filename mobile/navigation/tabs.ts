@@ -41,8 +41,6 @@ export function useTabs(): Tab[] {
     badge: badges && badges.messages + badges.inquiries,
   };
 
-  if (role === 'guest')
-    return [{ ...home, label: t('auth.signIn'), icon: 'log-in-outline', activeIcon: 'log-in' }, map];
   if (role === 'candidate') {
     return [
       home,

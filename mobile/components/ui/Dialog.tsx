@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScroll } from '@/components/form/FormScroll';
 import { sizes } from '@/constants/theme';
 import { useText } from '@/hooks/useText';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
@@ -38,9 +39,9 @@ export function Dialog({ title, onClose, footer, tall, children }: DialogProps):
             </Text>
             <IconButton plain icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FormScroll tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScroll>
           {footer && (
             <Column gap={8} style={styles.footer}>
               {footer}

@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from 'react-native';
+import { FormScroll } from '@/components/form/FormScroll';
 import { sizes } from '@/constants/theme';
 import { useFrame } from '@/hooks/useFrame';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -92,7 +93,7 @@ export function Screen({
           {children}
         </View>
       ) : (
-        <ScrollView
+        <FormScroll
           ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -103,7 +104,7 @@ export function Screen({
             {pageTitle}
             {children}
           </View>
-        </ScrollView>
+        </FormScroll>
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: 12 + bottom }]}>
