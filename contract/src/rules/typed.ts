@@ -5,8 +5,8 @@ import type { Geo } from './distance';
  * A separator before three digits groups thousands; before one or two it starts the cents. NaN otherwise.
  */
 export function readEuros(typed: string): number {
-  const bare = typed.replace(/€|eur(os?)?|\s/gi, '').replace(/[.,][-–]+$/, '');
-  const match = /^(\d+|[1-9]\d{0,2}([.,'])\d{3}(?:\2\d{3})*)(?:[.,](\d{1,2}))?$/.exec(bare);
+  const bare = typed.replace(/€|eur(os?)?/gi, ' ').trim();
+  const match = /^(\d+|[1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*(?!\2\d))(?:[.,](?:(\d{1,2})|[-–]+))?$/.exec(bare);
   return match?.[1] ? Number(`${match[1].replace(/\D/g, '')}.${match[3] ?? 0}`) : NaN;
 }
 
@@ -28,8 +28,11 @@ export function readMonth(typed: string): string | undefined {
   return extra === undefined && /^(19|20)\d\d-(0[1-9]|1[0-2])$/.test(joined) ? joined : undefined;
 }
 
-const DEGREES = String.raw`(\d{1,2}(?:[.,]\d+)?)\s*(?:°\s*(?:(\d{1,2}(?:[.,]\d+)?)\s*['′]\s*(?:([\d.,]+)\s*["″])?)?)?`;
-const COORDINATES = new RegExp(String.raw`(?:^[\s(N]*|[@=:])${DEGREES}\s*N?(?:\s*[,;/]\s*|\s+)[EO]?\s*${DEGREES}`, 'i');
+const DEGREES = String.raw`(\d{1,2}(?:[.,]\d+|(?=\s*°)))\s*(?:°\s*(?:(\d{1,2}(?:[.,]\d+)?)\s*['′]\s*(?:([\d.,]+)\s*["″])?)?)?`;
+const COORDINATES = new RegExp(
+  String.raw`(?:^[\s(N]*|map=[\d.]+/|[@=:])${DEGREES}\s*N?(?:\s*[,;/]\s*|\s+)[EO]?\s*${DEGREES}`,
+  'i'
+);
 
 /** Reads pasted coordinates, latitude first: decimal with point or comma, degrees and minutes, or a map's link. */
 export function readCoordinates(typed: string): Geo | undefined {
