@@ -1,69 +1,82 @@
-import type { Profile } from '@nahstelle/contract';
-import { foldText } from '../places';
+import { meetsLanguage } from '@nahstelle/contract';
+import { english } from './english';
+import { isSelfEmployed, isUniversity, readDegree, readDuties, readWork } from './entries';
 import { languageOf, type LetterFacts } from './facts';
-import { phrases } from './phrases';
+import { fitOfJob, fitOfText } from './fit';
+import { german } from './german';
+import type { Period, Phrases, Schooling } from './phrases';
 
-type Job = Profile['experience'][number];
+const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
-/** Words that any posting and any job share, so they show no fit. */
-const GENERIC = /^(praktik|ausbild|mitarb|arbeit|aufgab|kenntn|erfahr|unser|intern|experi|respons)/;
-const STEM = 5;
-
-/** How many of a job's words start like something in the posting, which also finds them inside compounds. */
-function fit({ title, text }: Job, posting: LetterFacts['posting']): number {
-  const wanted = foldText(`${posting.title} ${posting.description}`);
-  const words = foldText(`${title} ${text}`).match(/\p{L}{5,}/gu) ?? [];
-  return new Set(words.filter((word) => !GENERIC.test(word) && wanted.includes(word.slice(0, STEM)))).size;
+/** The entries that have begun, newest first. */
+function begun<T extends Omit<Period, 'isOngoing'>>(entries: T[], thisMonth: string): (T & Period)[] {
+  return entries
+    .filter(({ from }) => from <= thisMonth)
+    .map((entry) => ({ ...entry, isOngoing: !entry.to || entry.to >= thisMonth }))
+    .sort((a, b) => b.from.localeCompare(a.from));
 }
 
-const newestFirst = <T extends { from: string }>(entries: T[]): T[] =>
-  entries.toSorted((a, b) => b.from.localeCompare(a.from));
+function latestSchooling({ candidate }: LetterFacts, thisMonth: string): Schooling | undefined {
+  const [entry] = begun(candidate.education, thisMonth);
+  return entry && { ...entry, isStudy: isUniversity(entry.school), degree: readDegree(oneLine(entry.degree)) };
+}
 
-/** The two jobs that fit best or, if none does, the latest. */
-function jobsToName(jobs: Job[], posting: LetterFacts['posting']): Job[] {
-  const ranked = newestFirst(jobs).map((job) => ({ job, fit: fit(job, posting) }));
-  const fitting = ranked.filter(({ fit }) => fit > 0).sort((a, b) => b.fit - a.fit);
-  return (fitting.length ? fitting.slice(0, 2) : ranked.slice(0, 1)).map(({ job }) => job);
+/** Names the two jobs that fit best or, if none does, the latest; and of the best, the duties that fit. */
+function aboutJobs(say: Phrases, { candidate, posting }: LetterFacts, thisMonth: string): string[] {
+  const jobs = begun(candidate.experience, thisMonth).map((job) => ({ ...job, fit: fitOfJob(job, posting) }));
+  const [best = jobs[0], second] = jobs.filter(({ fit }) => fit > 0).sort((a, b) => b.fit - a.fit);
+  return jobs
+    .filter((job) => job === best || job === second)
+    .flatMap((job) => {
+      const sentence = say.job({
+        ...job,
+        isSelfEmployed: isSelfEmployed(job.employer),
+        work: readWork(oneLine(job.title)),
+      });
+      const isQuotable = job === best && languageOf({ ...job, description: job.text }) === languageOf(posting);
+      const duties = isQuotable ? readDuties(job.text).filter((duty) => fitOfText(duty, posting)) : [];
+      return duties.length ? [sentence, say.duties(duties.slice(0, 3), job.isOngoing)] : sentence;
+    });
 }
 
 /** Writes a letter from the facts alone, in the posting's language. `today` is a `YYYY-MM-DD`. */
-export function composeLetter({ candidate, posting }: LetterFacts, today: string): string {
-  const language = languageOf(posting);
-  const say = phrases[language];
-  const thisMonth = today.slice(0, 7);
-  const begun = <T extends { from: string }>(entries: T[]): T[] => entries.filter(({ from }) => from <= thisMonth);
-  const dated = <T extends { to: string | null }>(entry: T): T & { isOngoing: boolean } => ({
-    ...entry,
-    isOngoing: !entry.to || entry.to >= thisMonth,
-  });
-
-  const [school] = newestFirst(begun(candidate.education)).map(dated);
-  // Someone still at school may have chosen the qualification that they are working towards.
+export function composeLetter(facts: LetterFacts, today: string): string {
+  const { candidate, posting } = facts;
   const { qualification, experienceYears, desiredIndustries } = candidate;
+  const { type, industry, company, place, startDate } = posting;
+  const say = languageOf(posting) === 'de' ? german : english;
+  const thisMonth = today.slice(0, 7);
+
+  const school = latestSchooling(facts, thisMonth);
+  // Someone still at school may have chosen the qualification that they are working towards.
   const held = qualification !== 'none' && !school?.isOngoing && !school?.degree && say.qualification[qualification];
-  const schooling = [school && say.education(school), held];
-  const work = [
-    experienceYears >= 1 && say.years(experienceYears),
-    ...jobsToName(begun(candidate.experience), posting).map((job) => say.job(dated(job))),
-  ];
-  const askedFor = candidate.languages.filter(({ code }) => posting.languages.some((needed) => needed.code === code));
+  const schooling = [school && say.schooling(school), held];
+  const work = [experienceYears >= 1 && say.years(experienceYears), ...aboutJobs(say, facts, thisMonth)];
+  const askedFor = candidate.languages.filter((skill) =>
+    posting.languages.some((need) => meetsLanguage([skill], need))
+  );
+  const isStudent = school?.isStudy && school.isOngoing;
 
   const paragraphs = [
     [say.greeting(posting.contact)],
     [
-      say.opening[posting.type](posting),
-      posting.industry !== 'other' && desiredIndustries.includes(posting.industry) && say.interest(posting.industry),
+      say.opening[type]({ ...posting, where: company.includes(place) ? '' : ` in ${place}` }),
+      type !== 'skilled' && industry !== 'other' && desiredIndustries.includes(industry) && say.interest(industry),
     ],
     [
-      ...(posting.type === 'skilled' ? [...work, ...schooling] : [...schooling, ...work]),
+      ...(type === 'skilled' ? [...work, ...schooling] : [...schooling, ...work]),
       askedFor.length > 0 && say.languages(askedFor),
     ],
-    [say.aim[posting.type], posting.startDate && posting.startDate > today && say.start(posting.startDate)],
+    [
+      say.aim[type === 'internship' && isStudent ? 'student' : type],
+      startDate && startDate > today && say.start(startDate),
+    ],
     [say.closing],
-    [`${say.farewell}\n${candidate.firstName} ${candidate.lastName}`.trim()],
   ];
-  return paragraphs
-    .map((sentences) => sentences.filter(Boolean).join(' '))
-    .filter(Boolean)
-    .join('\n\n');
+  // A name that ends in a full stop, as "e. V." does, ends its sentence too.
+  const body = paragraphs.map((sentences) =>
+    oneLine(sentences.filter(Boolean).join(' ')).replace(/(?<=\p{L}\.)\.(?= |$)/gu, '')
+  );
+  const signature = `${say.farewell}\n${oneLine(`${candidate.firstName} ${candidate.lastName}`)}`.trim();
+  return [...body.filter(Boolean), signature].join('\n\n');
 }

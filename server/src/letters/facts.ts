@@ -53,8 +53,8 @@ const COMMON_WORDS = {
   en: /\b(and|the|we|with|for|you|your|our|are|is|of|to|at)\b/gi,
 };
 
-/** German, unless the posting reads as English. */
-export function languageOf({ title, description }: LetterFacts['posting']): 'de' | 'en' {
+/** German, unless the text reads as English. */
+export function languageOf({ title, description }: { title: string; description: string }): 'de' | 'en' {
   const hits = (words: RegExp): number => `${title} ${description}`.match(words)?.length ?? 0;
   return hits(COMMON_WORDS.en) > hits(COMMON_WORDS.de) ? 'en' : 'de';
 }

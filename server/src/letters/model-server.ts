@@ -7,9 +7,14 @@ import { languageOf, type LetterFacts } from './facts';
 /** Leaves the app time to show its message within 15 seconds. */
 const PATIENCE = 12 * SECOND;
 
-const completion = z.object({
-  choices: z.tuple([z.object({ message: z.object({ content: filledText(limits.coverLetter) }) })], z.unknown()),
+const choice = z.object({
+  message: z.object({ content: filledText(limits.coverLetter) }),
+  finish_reason: z
+    .string()
+    .nullish()
+    .refine((reason) => reason !== 'length', 'The letter was cut off'),
 });
+const completion = z.object({ choices: z.tuple([choice], z.unknown()) });
 
 const instructions = (facts: LetterFacts): string =>
   `Write a cover letter in ${languageOf(facts.posting) === 'de' ? 'German' : 'English'} from the candidate for the ` +

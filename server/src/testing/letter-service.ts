@@ -5,8 +5,8 @@ import { json } from 'node:stream/consumers';
 export interface LetterService {
   /** The value for LETTER_SERVICE_URL. */
   url: string;
-  /** What it does with the next requests: write its fixed letter, answer with this HTTP status, or never answer. */
-  behaviour: 'write' | 'hang' | number;
+  /** What it does next: write its fixed letter, break it off, answer with this HTTP status, or never answer. */
+  behaviour: 'write' | 'break off' | 'hang' | number;
   /** The bodies that it has received. */
   requests: { messages: { content: string }[] }[];
   close(): Promise<void>;
@@ -19,13 +19,12 @@ export async function startLetterService(): Promise<LetterService> {
     const body = (await json(request)) as LetterService['requests'][number];
     service.requests.push(body);
     if (service.behaviour === 'hang') return;
-    if (service.behaviour !== 'write') return void response.writeHead(service.behaviour).end();
+    if (typeof service.behaviour === 'number') return void response.writeHead(service.behaviour).end();
     const { title } = JSON.parse(body.messages.at(-1)!.content).posting;
     const content = `Dear Sir or Madam,\n\nI am applying for the position "${title}".\n\nKind regards`;
+    const finish_reason = service.behaviour === 'write' ? 'stop' : 'length';
     response.writeHead(200, { 'content-type': 'application/json' });
-    response.end(
-      JSON.stringify({ choices: [{ index: 0, finish_reason: 'stop', message: { role: 'assistant', content } }] })
-    );
+    response.end(JSON.stringify({ choices: [{ index: 0, finish_reason, message: { role: 'assistant', content } }] }));
   });
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   const service: LetterService = {
