@@ -1,5 +1,5 @@
 import { isOpen } from '@nahstelle/contract';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { refuseIfSuspended } from '../companies/standing';
 import { dropNotices } from '../notices/notices';
 import type { Actor, Member } from '../platform/caller';
@@ -92,6 +92,14 @@ export async function releaseApplicationsOf({ db }: Context, recruiterId: string
   await db.update(applications).set({ recruiterId: null }).where(eq(applications.recruiterId, recruiterId));
 }
 
+/** What a recruiter wrote to candidates goes with their account, as their chat messages do. */
+export async function eraseNotesBy({ db }: Context, recruiterId: string): Promise<void> {
+  await db
+    .update(events)
+    .set({ note: null })
+    .where(and(eq(events.byUserId, recruiterId), isNotNull(events.note)));
+}
+
 /** Withdraws what is open, and leaves each company a nameless row with its status history. */
 export async function eraseApplicant(tx: Context, candidate: Actor): Promise<void> {
   const { db } = tx;
@@ -100,6 +108,7 @@ export async function eraseApplicant(tx: Context, candidate: Actor): Promise<voi
     change.set({
       candidateId: null,
       candidateName: null,
+      lastProfile: null,
       coverLetter: '',
       documentIds: [],
       offer: offer && { ...offer, note: null },

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { endSessionsOf } from '../accounts/sessions';
-import { eraseApplicant } from '../applications/upheavals';
+import { eraseApplicant, eraseNotesBy } from '../applications/upheavals';
 import { keptOnlyFor } from '../chat/attachments';
 import { leaveChats } from '../chat/conversations';
 import { invitations } from '../companies/tables';
@@ -20,6 +20,8 @@ export function deleteAccount(context: Context, actor: Actor): Promise<void> {
   const { id, role, membership } = actor;
   return transact(context, async (tx) => {
     const user = await lockUser(tx, id, 'update');
+    // First, so that the note with which an only recruiter's leaving rejects applications stays.
+    if (role === 'recruiter') await eraseNotesBy(tx, id);
     if (membership) await removeMember(tx, { ...actor, membership }, id);
     if (role === 'candidate') {
       await eraseApplicant(tx, actor);

@@ -13,7 +13,7 @@ import { found } from '../platform/errors';
 import { byTime, toPage } from '../platform/paging';
 import { postingCards } from '../postings/cards';
 import { wasPublished } from '../postings/postings';
-import { postings, savedPostings } from '../postings/tables';
+import { postings, savedPostings, type PostingRow } from '../postings/tables';
 import { users } from '../users/tables';
 
 async function newestApplication(
@@ -94,8 +94,11 @@ export async function listOwnPostings(
 }
 
 export async function postingMarks({ db }: Context, candidateId: string): Promise<PostingMarks> {
-  const among = (ids: SQLWrapper): Promise<{ id: string; siteId: string }[]> =>
-    db.select({ id: postings.id, siteId: postings.siteId }).from(postings).where(inArray(postings.id, ids));
+  const among = (ids: SQLWrapper): Promise<Pick<PostingRow, 'id' | 'siteId' | 'status'>[]> =>
+    db
+      .select({ id: postings.id, siteId: postings.siteId, status: postings.status })
+      .from(postings)
+      .where(inArray(postings.id, ids));
   const [saved, applied] = await Promise.all([
     among(db.select({ id: savedPostings.postingId }).from(savedPostings).where(eq(savedPostings.userId, candidateId))),
     among(
@@ -108,7 +111,8 @@ export async function postingMarks({ db }: Context, candidateId: string): Promis
   const sitesOf = (marked: typeof saved): string[] => [...new Set(marked.map(({ siteId }) => siteId))];
   return {
     savedPostingIds: saved.map(({ id }) => id),
-    savedSiteIds: sitesOf(saved),
+    // A marker's other postings are not the one that was saved.
+    savedSiteIds: sitesOf(saved.filter(({ status }) => status === 'published')),
     appliedPostingIds: applied.map(({ id }) => id),
     appliedSiteIds: sitesOf(applied),
   };

@@ -79,7 +79,7 @@ export async function notify(tx: Context, news: NewNotice[]): Promise<void> {
     await announce(tx, [user.id], 'notice', noticeSchema.parse(toNotice(notice, companyName, user)));
   }
   const mailedIds = loud.flatMap(({ notice, user }) => (wantsMail(user) ? notice.id : []));
-  for (const id of mailedIds) await queueMail(tx, noticeMail, id);
+  await queueMail(tx, noticeMail, mailedIds);
 }
 
 export async function listNotices(
