@@ -27,6 +27,18 @@ export function node(args, { cwd = root, env } = {}) {
 }
 
 /**
+ * Runs, quietly, the npm that started this script.
+ * @param {string[]} args
+ * @param {string} [cwd]
+ * @returns {void}
+ */
+export function npm(args, cwd) {
+  const cli = process.env.npm_execpath;
+  if (!cli) throw new Error('Run this through its npm script.');
+  node([cli, ...args, '--no-audit', '--no-fund', '--loglevel=error'], { cwd });
+}
+
+/**
  * @param {string} path A file or folder, from the root.
  * @returns {string[]}
  */

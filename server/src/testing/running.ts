@@ -38,3 +38,6 @@ export async function runServer(
   const stop = (): Promise<void> => close().then(database.close);
   return { url, dataDir, context, db: database.db, clock, guest: new Client(url), runJobs, startJobs, stop };
 }
+
+/** A database for a second server, whose end leaves it open. */
+export const borrowed = (database: Database): Database => ({ ...database, close: async () => undefined });
