@@ -1,14 +1,15 @@
 // Reads what people type into a profile's entries, so that a sentence can be built around it.
 
 /** `detail` is what was typed after the name. A `role` is what one is or works as. Anything `other` is only quoted. */
-export interface Phrase<Kind> {
-  kind: Kind | 'training' | 'role' | 'other';
+interface Phrase<Kind> {
+  kind: Kind;
   name: string;
   detail: string;
 }
-export type Work = Phrase<'placement'>;
+type Occupation = 'training' | 'role' | 'other';
+export type Work = Phrase<Occupation | 'placement'>;
 /** An academic degree's `detail` is its subject. */
-export type Degree = Phrase<'certificate' | 'academic'>;
+export type Degree = Phrase<Occupation | 'certificate' | 'academic'>;
 
 const PREPOSITION = /(?:^| )(?:als|im|in|am|an|bei|beim|für|zum|zur|nach|mit|as|at|for|of|with) /;
 const bare = (text: string): string => text.replace(/[()]/g, '').replace(/^[\s,:–-]+|[\s,:–-]+$/g, '');
@@ -48,7 +49,7 @@ const ROLE =
 const NOT_A_ROLE =
   /(lager|theater|center|sommer|summer|winter|kinder|computer|nachhilfe|labor|ment|verein|medizin|restaurant|event)$/i;
 
-function readOccupation(typed: string): Phrase<never> {
+function readOccupation(typed: string): Phrase<Occupation> {
   const name = typed.replace(/ ?\([mwdfx]( ?\/ ?[mwdfx]){1,2}\)/gi, '');
   const [head = ''] = name.split(PREPOSITION);
   const isArrangement = /(job|ausbildung|lehre|praktikum|arbeit|jahr|ehrenamt|fsj|abschluss)\b/i.test(head);
