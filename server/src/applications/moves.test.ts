@@ -74,6 +74,11 @@ test("rejecting several skips those that have moved on, and other companies'", a
   });
   expect((await waiting.read()).timeline.at(-1)).toMatchObject({ status: 'rejected', note: 'Leider nein' });
   expect([(await movedOn.read()).status, (await foreign.read()).status]).toEqual(['offer', 'submitted']);
+  // Nobody has to open a rejected application to get rid of its badge.
+  expect(await waiting.recruiter.all('listApplications')).toMatchObject([
+    { unread: true },
+    { id: waiting.id, unread: false },
+  ]);
 });
 
 test('only once hired may a candidate withdraw all other open applications', async () => {

@@ -3,7 +3,7 @@ import { and, desc, getTableColumns, inArray, not, sql, type SQL } from 'drizzle
 import { alias } from 'drizzle-orm/pg-core';
 import { refuseIfSuspended } from '../companies/standing';
 import { recruiters } from '../companies/tables';
-import { notify } from '../notices/notices';
+import { notify, readForCompany } from '../notices/notices';
 import type { Actor } from '../platform/caller';
 import { announce, transact, type Context } from '../platform/context';
 import { found } from '../platform/errors';
@@ -83,6 +83,7 @@ export async function save(tx: Context, changes: Change[]): Promise<void> {
   const unbooked = interviewRows.flatMap(({ id, state, chosenStart }) =>
     chosenStart && state !== 'confirmed' ? id : []
   );
+  const rejected = changes.flatMap(({ edits, before }) => (edits.status === 'rejected' ? before : []));
   const newEvents = changes.flatMap((change) => change.events);
   const notices = changes.flatMap((change) => change.notices);
 
@@ -91,6 +92,7 @@ export async function save(tx: Context, changes: Change[]): Promise<void> {
   await upsert(tx, interviews, interviewRows, ['state', 'chosenStart', 'remindAt']);
   if (unbooked.length) await tx.db.delete(bookings).where(inArray(bookings.interviewId, unbooked));
   if (newEvents.length) await tx.db.insert(events).values(newEvents);
+  await readForCompany(tx, rejected);
   await notify(tx, notices);
   await announceChanges(tx, changes);
 }

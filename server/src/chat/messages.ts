@@ -2,6 +2,7 @@ import { appLinks, message as messageSchema, type Message, type MessageInput, ty
 import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { companyWrote } from '../applications/response-time';
+import { applications } from '../applications/tables';
 import { companies } from '../companies/tables';
 import { markSent } from '../documents/documents';
 import { documents } from '../documents/tables';
@@ -92,11 +93,22 @@ async function tellReader(
   }
 }
 
+/** A recruiter's message also changes the application, which is always locked before its chat. */
+async function lockApplicationOf({ db }: Context, sender: Actor, conversationId: string): Promise<void> {
+  await db
+    .select({ id: applications.id })
+    .from(applications)
+    .innerJoin(conversations, eq(conversations.applicationId, applications.id))
+    .where(oneOf(sender, conversationId))
+    .for('no key update', { of: applications });
+}
+
 /** Stores a message, once for each `clientId`, and after the commit hands it to both sides. */
 export function sendMessage(context: Context, sender: Actor, input: MessageInput): Promise<Message> {
   const { conversationId, documentId, clientId } = input;
   return transact(context, async (tx) => {
     const { db, clock } = tx;
+    if (sender.role === 'recruiter') await lockApplicationOf(tx, sender, conversationId);
     const { chat, suspendedAt } = found(
       await db
         .select({ chat: conversations, suspendedAt: companies.suspendedAt })

@@ -4,6 +4,7 @@ import { eraseApplicant, eraseNotesBy } from '../applications/upheavals';
 import { keptOnlyFor } from '../chat/attachments';
 import { leaveChats } from '../chat/conversations';
 import { invitations } from '../companies/tables';
+import { lockTeam } from '../companies/team';
 import { eraseDocuments } from '../documents/documents';
 import { documents } from '../documents/tables';
 import type { Actor } from '../platform/caller';
@@ -14,11 +15,14 @@ import { inquiries } from '../talent/tables';
 import { lockUser } from '../users/lock';
 import { users } from '../users/tables';
 import { removeMember } from './leave-company';
+import { lockWorkOf } from './lock-work';
 
 /** Deletes an account at once. Profile, chats, messages, inquiries, notices and reports go with the user's row. */
 export function deleteAccount(context: Context, actor: Actor): Promise<void> {
   const { id, role, membership } = actor;
   return transact(context, async (tx) => {
+    if (membership) await lockTeam(tx, membership.companyId);
+    await lockWorkOf(tx, actor);
     const user = await lockUser(tx, id, 'update');
     // First, so that the note with which an only recruiter's leaving rejects applications stays.
     if (role === 'recruiter') await eraseNotesBy(tx, id);

@@ -9,6 +9,7 @@ import { transact, type Context } from '../platform/context';
 import { ApiError, invalid } from '../platform/errors';
 import { postings } from '../postings/tables';
 import { releaseInquiriesOf } from '../talent/inquiries';
+import { lockWorkOf } from './lock-work';
 
 function chooseSuccessor(team: RecruiterRow[], leaverId: string, wishedId?: string): string {
   const others = team.filter(({ userId }) => userId !== leaverId);
@@ -49,6 +50,7 @@ export function removeMember(context: Context, actor: Member, userId: string, su
   return transact(context, async (tx) => {
     const team = await lockTeam(tx, companyId);
     const leaver = memberToChange(team, actor, userId);
+    await lockWorkOf(tx, { id: userId, role: 'recruiter' });
     // From here on, nothing new can name them as its contact.
     await tx.db.select().from(recruiters).where(eq(recruiters.userId, userId)).for('update');
 

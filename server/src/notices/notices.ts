@@ -120,6 +120,19 @@ export async function readNotices(
       .where(and(unreadOf(userId), chosen));
 }
 
+/** For applications that the company has dealt with, perhaps without opening them. */
+export async function readForCompany(
+  { db }: Context,
+  dealtWith: { id: string; recruiterId: string | null }[]
+): Promise<void> {
+  if (!dealtWith.length) return;
+  const [ids, userIds] = [dealtWith.map(({ id }) => id), dealtWith.flatMap(({ recruiterId }) => recruiterId ?? [])];
+  await db
+    .update(notices)
+    .set({ read: true })
+    .where(and(inArray(notices.userId, [...new Set(userIds)]), inArray(notices.applicationId, ids), not(notices.read)));
+}
+
 /** For a recruiter who can no longer open what the notices lead to. */
 export async function dropNotices({ db }: Context, userId: string, applicationIds?: string[]): Promise<void> {
   await db
