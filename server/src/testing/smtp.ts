@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 
 /** A real mail server on loopback, which can be stopped and started again. It knows no mailbox called `unknown`. */
 export async function startMailServer() {
-  const received: { to: string; from: string; subject: string; text: string }[] = [];
+  const received: { to: string; from: string; subject: string; text: string; html: string | false }[] = [];
   let smtp: SMTPServer;
   let port = 0;
 
@@ -15,8 +15,9 @@ export async function startMailServer() {
       onRcptTo: ({ address }, _session, done) =>
         done(address.startsWith('unknown@') ? new Error('No such mailbox') : null),
       async onData(stream, { envelope }, done) {
-        const { subject, text } = await simpleParser(stream);
-        received.push({ to: envelope.rcptTo[0].address, from: envelope.mailFrom.address, subject, text });
+        const { subject, text, html } = await simpleParser(stream);
+        const to = envelope.rcptTo.map(({ address }) => address).join();
+        received.push({ to, from: envelope.mailFrom.address, subject, text, html });
         done();
       },
     });
