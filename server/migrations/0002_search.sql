@@ -1,17 +1,16 @@
 -- The search index: two narrow tables that triggers keep in step with postings, sites and companies.
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 --> statement-breakpoint
+CREATE COLLATION search_letters (provider = icu, locale = 'und');
+--> statement-breakpoint
 -- Lower case with no accents and no ß, whatever the database's locale.
 CREATE FUNCTION search_plain(typed text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN replace(
-  translate(lower(regexp_replace(normalize(typed, NFD), '[\u0300-\u036f]', '', 'g') COLLATE "default"), 'ẞŁłØøĐđı', 'ßllooddi'),
+  translate(lower(regexp_replace(normalize(typed, NFD), '[\u0300-\u036f]', '', 'g') COLLATE search_letters), 'łøđıς', 'lodiσ'),
   'ß', 'ss');
 --> statement-breakpoint
--- The form of a query: Bäcker, Baecker and Backer are one word.
-CREATE FUNCTION search_fold(typed text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN regexp_replace(search_plain(typed), '([aou])e+', '\1', 'g');
---> statement-breakpoint
--- The form of searched text. Folding swallows the e of Bau-elektriker, so each word's rest from such an e is added.
+-- The form of searched text, in which Bäcker, Baecker and Backer are one word. That swallows the e of Bau-elektriker,
+-- so each word's rest from such an e is added.
 CREATE FUNCTION search_text(typed text) RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 DECLARE
   rest text := search_plain(typed);
@@ -22,7 +21,7 @@ BEGIN
     EXIT WHEN rest IS NULL;
     whole := whole || ' ' || substring(rest FROM '\S+');
   END LOOP;
-  RETURN search_fold(whole);
+  RETURN regexp_replace(whole, '([aou])e+', '\1', 'g');
 END $$;
 --> statement-breakpoint
 -- A point's 10-character geohash as a number: the bits of longitude and latitude in turn.
@@ -101,8 +100,12 @@ WHERE p.status = 'published';
 --> statement-breakpoint
 -- The filters are keys, which the index checks several times faster than the executor would.
 CREATE INDEX search_postings_cell ON search_postings
-  (cell, type, industry, qualification, experience, salary, starts_on, remote)
-  INCLUDE (lat, lng, languages, site_id, posting_id);
+  (cell, type, qualification, experience, salary, starts_on, remote)
+  INCLUDE (site_id, posting_id, languages, lat, lng);
+--> statement-breakpoint
+CREATE INDEX search_postings_industry ON search_postings
+  (industry, cell, type, qualification, experience, salary, starts_on, remote)
+  INCLUDE (site_id, posting_id, languages, lat, lng);
 --> statement-breakpoint
 CREATE INDEX search_postings_newest ON search_postings (published_at, posting_id);
 --> statement-breakpoint
@@ -110,21 +113,31 @@ CREATE INDEX search_postings_site ON search_postings (site_id);
 --> statement-breakpoint
 CREATE INDEX search_postings_company ON search_postings (company_id);
 --> statement-breakpoint
-CREATE INDEX search_postings_words ON search_postings USING gin (words gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX search_postings_words ON search_postings
+  USING gin (words gin_trgm_ops, (ARRAY[cell >> 30, cell >> 32, cell >> 34])) WITH (fastupdate = off);
 --> statement-breakpoint
--- Sites with published postings, and how many.
+-- Sites with published postings: how many, and all that a marker shows.
 CREATE TABLE search_sites (
   cell bigint NOT NULL,
   lat float8 NOT NULL,
   lng float8 NOT NULL,
   postings integer NOT NULL,
-  site_id text COLLATE "C" PRIMARY KEY
+  site_id text COLLATE "C" NOT NULL,
+  company_id text NOT NULL,
+  name text NOT NULL,
+  logo_id text,
+  PRIMARY KEY (site_id) INCLUDE (company_id, name, logo_id)
 ) WITH (
   autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002, vacuum_index_cleanup = on
 );
 --> statement-breakpoint
 CREATE VIEW search_site_rows AS
-SELECT cell, lat, lng, count(*) AS postings, site_id FROM search_postings GROUP BY site_id, cell, lat, lng;
+SELECT counted.*, c.name, c.logo_id
+FROM (
+  SELECT cell, lat, lng, count(*) AS postings, site_id, company_id
+  FROM search_postings GROUP BY site_id, cell, lat, lng, company_id
+) counted
+JOIN companies c ON c.id = counted.company_id;
 --> statement-breakpoint
 CREATE INDEX search_sites_cell ON search_sites (cell) INCLUDE (lat, lng, postings, site_id);
 --> statement-breakpoint
@@ -170,5 +183,5 @@ FOR EACH ROW WHEN (OLD.status = 'published') EXECUTE FUNCTION search_follow();
 CREATE CONSTRAINT TRIGGER search_follows_site AFTER UPDATE OF lat, lng ON sites INITIALLY DEFERRED
 FOR EACH ROW WHEN ((OLD.lat, OLD.lng) <> (NEW.lat, NEW.lng)) EXECUTE FUNCTION search_follow();
 --> statement-breakpoint
-CREATE CONSTRAINT TRIGGER search_follows_company AFTER UPDATE OF name ON companies INITIALLY DEFERRED
-FOR EACH ROW WHEN (OLD.name <> NEW.name) EXECUTE FUNCTION search_follow();
+CREATE CONSTRAINT TRIGGER search_follows_company AFTER UPDATE OF name, logo_id ON companies INITIALLY DEFERRED
+FOR EACH ROW WHEN ((OLD.name, OLD.logo_id) IS DISTINCT FROM (NEW.name, NEW.logo_id)) EXECUTE FUNCTION search_follow();

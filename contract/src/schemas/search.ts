@@ -62,8 +62,8 @@ export const listQuery = postingFilters
 
 const bbox = field
   .commaList(field.decimal(-180, 180) as z.ZodType<number, string>)
-  .pipe(z.tuple([z.number(), z.number().min(-90), z.number(), z.number().max(90)]))
-  .refine(([west, south, east, north]) => west <= east && south <= north)
+  .pipe(z.tuple([z.number(), z.number(), z.number(), z.number()]))
+  .refine(([west, south, east, north]) => west <= east && -90 <= south && south <= north && north <= 90)
   .describe('west,south,east,north');
 
 export const markersQuery = postingFilters.extend({ bbox: bbox.optional() }).superRefine(checkCentre);

@@ -69,7 +69,8 @@ function readRow({ record, info: { lines: line } }: Line, { names }: Header): Fi
     return value;
   };
 
-  if (record.slice(names.length).some((extra) => extra.trim())) {
+  // Empty cells at the end do no harm, unless decimal commas have split the coordinates and pushed them there.
+  if (record.slice(names.length).some((extra) => extra.trim() || /^\d+$/.test(cell('LON')))) {
     throw new OperatorError(`Row ${line} has more cells than the header. Put quotes around cells with commas.`);
   }
   for (const column of ['STREET', 'CITY'] as const) {

@@ -217,7 +217,6 @@ describe('imported addresses', () => {
       const { geo } = await locate(`${row.street} ${row.number}, ${row.postcode} ${row.city}`);
       metres.push(distanceKm(geo, geoOf(row)) * 1000);
     }
-    console.log(quantile(metres, 0.5), quantile(metres, 0.95));
     expect(metres).toHaveLength(238);
     expect(quantile(metres, 0.5)).toBeLessThanOrEqual(100);
     expect(quantile(metres, 0.95)).toBeLessThanOrEqual(300);

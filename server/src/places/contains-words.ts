@@ -1,12 +1,14 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { foldText } from './names';
 
-/** A LIKE pattern for each word of `q`, in which punctuation stands for itself. */
-export function wordPatterns(q: string): string[] {
-  return [...new Set(q.split(/\s+/).filter(Boolean))].map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-}
+/** The words of a query, in the form that the database's `search_text` gives to what is searched. */
+export const foldedWords = (q: string): string[] => [...new Set(foldText(q).split(/\s+/).filter(Boolean))];
+
+/** A LIKE pattern for text that holds these pieces in this order. Punctuation stands for itself. */
+export const holding = (...pieces: string[]): string =>
+  `%${pieces.map((piece) => piece.replace(/[\\%_]/g, '\\$&')).join('%')}%`;
 
 /** Whether every word of `q` is somewhere in `text`, whatever the case, accents or spelling of umlauts and ß. */
 export function containsWords(text: SQLWrapper, q: string): SQL {
-  const patterns = wordPatterns(q).map((pattern) => sql`search_fold(${pattern})`);
-  return patterns.length ? sql`search_text(${text}) like all (array[${sql.join(patterns, sql`, `)}])` : sql`true`;
+  return sql`search_text(${text}) like all (${sql.param(foldedWords(q).map((word) => holding(word)))}::text[])`;
 }

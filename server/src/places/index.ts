@@ -1,4 +1,4 @@
-export { containsWords, wordPatterns } from './contains-words';
+export { containsWords, foldedWords, holding } from './contains-words';
 export { encodeGeohash, geohashCell, halves, WORLD, type Box } from './geohash';
 export { locateAddress, type Located } from './locate';
 export { foldText } from './names';

@@ -1,15 +1,15 @@
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ł: 'l', ø: 'o', đ: 'd', ı: 'i' };
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ł: 'l', ø: 'o', đ: 'd', ı: 'i', ς: 'σ' };
 
 /**
  * One form for all spellings of a text: `Bäcker`, `BAECKER` and `backer` all give `backer`.
- * The database's `search_fold` does the same for stored text.
+ * The database's `search_text` does the same for stored text.
  */
 export function foldText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/[ßłøđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[ßłøđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/([aou])e+/g, '$1');
 }
 

@@ -31,8 +31,10 @@ function placesFor(typed: string): Place[] {
   const key = nameKey(typed);
   if (!key) return [];
   const ranked = fits.flatMap((fit) => listPlaces().filter((place) => fit(place, key)));
-  // A large town that is still being typed comes before a village of exactly that name: Münch(en).
-  const large = ranked.filter((place) => place.isTown && place.population >= 100_000 && place.key.startsWith(key));
+  // A large town typed in part comes before a village of exactly that name: Münch(en), (Bergisch) Gladbach.
+  const large = ranked.filter(
+    (place) => place.isTown && place.population >= 100_000 && ` ${place.key}`.includes(` ${key}`)
+  );
   const whole = ranked.filter((place) => place.isTown && place.population >= 10_000 && startsWithWords(place.key, key));
   return [...whole, ...large, ...ranked];
 }

@@ -1,14 +1,12 @@
 import type { PostingSummary } from '@nahstelle/contract';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { companyRefColumns, toCompanyRef } from '../companies/refs';
 import { companies, sites } from '../companies/tables';
 import type { Db } from '../platform/database';
 import { postings } from './tables';
 
-/** The cards of these postings, in the order given, with one query. */
-export async function postingCards(db: Db, ids: string[]): Promise<PostingSummary[]> {
-  if (!ids.length) return [];
-  const rows = await db
+const prepareCards = (db: Db) =>
+  db
     .select({
       id: postings.id,
       title: postings.title,
@@ -29,7 +27,18 @@ export async function postingCards(db: Db, ids: string[]): Promise<PostingSummar
     .from(postings)
     .innerJoin(sites, eq(sites.id, postings.siteId))
     .innerJoin(companies, eq(companies.id, postings.companyId))
-    .where(inArray(postings.id, ids));
+    .where(sql`${postings.id} = any(${sql.placeholder('ids')})`)
+    .prepare('posting cards');
+
+/** Every search ends here, and building and planning the query would take longer than running it. */
+const prepared = new WeakMap<Db, ReturnType<typeof prepareCards>>();
+
+/** The cards of these postings, in the order given, with one query. */
+export async function postingCards(db: Db, ids: string[]): Promise<PostingSummary[]> {
+  if (!ids.length) return [];
+  const query = prepared.get(db) ?? prepareCards(db);
+  prepared.set(db, query);
+  const rows = await query.execute({ ids });
   const byId = new Map(rows.map((row) => [row.id, { ...row, company: toCompanyRef(row.company) }]));
   return ids.flatMap((id) => byId.get(id) ?? []);
 }

@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_KM, type Geo } from '@nahstelle/contract';
 import { sql, type SQL } from 'drizzle-orm';
-import { KM_PER_DEGREE, WORLD, type Box } from '../places';
+import { GERMANY, KM_PER_DEGREE, WORLD, type Box } from '../places';
 
 export interface Circle {
   centre: Geo;
@@ -16,7 +16,7 @@ export interface Area {
 export type Overlap = 'outside' | 'edge' | 'inside';
 
 /** A micrometre: a point exactly on the circle stays inside however its distance was rounded. */
-const ROUNDING_KM = 1e-9;
+export const ROUNDING_KM = 1e-9;
 /** Cells are judged a little larger than they are, for the same reason. */
 const ROUNDING_DEGREES = 1e-9;
 
@@ -40,21 +40,33 @@ export function bounds({ circle, box = WORLD }: Area): Box {
   return intersection(box, { west: lng - wide, south: lat - high, east: lng + wide, north: lat + high });
 }
 
-/** The least and the greatest haversine of any angle from `from` to `to`. */
-function haversineSpan(from: number, to: number): [least: number, greatest: number] {
-  const ends = [haversine(from), haversine(to)];
-  const passes = (angle: number): boolean => from <= angle && angle <= to;
-  return [passes(0) ? 0 : Math.min(...ends), passes(180) || passes(-180) ? 1 : Math.max(...ends)];
+/** About how far it is from the area's middle to its edge. */
+export function reachKm(area: Area): number {
+  const { west, south, east, north } = intersection(bounds(area), GERMANY);
+  return (Math.max(0, north - south, (east - west) * cosine(north)) * KM_PER_DEGREE) / 2;
+}
+
+/** The degrees from `angle` to the nearest angle between `from` and `to`, the short way round. */
+function gap(angle: number, from: number, to: number): number {
+  const toMiddle = Math.abs(angle - (from + to) / 2) % 360;
+  return Math.max(0, Math.min(toMiddle, 360 - toMiddle) - (to - from) / 2);
 }
 
 /** Bounds each term of the haversine formula over the whole cell, so that the verdict holds for every point in it. */
-function circleOverlap({ centre, radiusKm }: Circle, { west, south, east, north }: Box): Overlap {
-  const [leastLat, greatestLat] = haversineSpan(south - centre.lat, north - centre.lat);
-  const [leastLng, greatestLng] = haversineSpan(west - centre.lng, east - centre.lng);
-  const cosines = [cosine(south), cosine(north), ...(south < 0 && north > 0 ? [1] : [])];
-  const limit = haversine(radiusKm / KM_PER_DEGREE);
-  if (leastLat + cosine(centre.lat) * Math.min(...cosines) * leastLng > limit) return 'outside';
-  return greatestLat + cosine(centre.lat) * Math.max(...cosines) * greatestLng <= limit ? 'inside' : 'edge';
+function circleOverlap({ centre: { lat, lng }, radiusKm }: Circle, { west, south, east, north }: Box): Overlap {
+  const reach = radiusKm / KM_PER_DEGREE;
+  const limit = haversine(reach);
+  const centreCosine = cosine(lat);
+
+  // Only the circle's own latitudes matter; else no cell that touches a pole could be ruled out.
+  const leastCosine = cosine(Math.min(Math.max(-south, north), Math.abs(lat) + reach));
+  const least = haversine(gap(lat, south, north)) + centreCosine * leastCosine * haversine(gap(lng, west, east));
+  if (least > limit) return 'outside';
+
+  const greatestLng = haversine(180 - gap(lng + 180, west, east));
+  const greatest =
+    haversine(Math.max(lat - south, north - lat)) + centreCosine * cosine(gap(0, south, north)) * greatestLng;
+  return greatest <= limit ? 'inside' : 'edge';
 }
 
 function boxOverlap(box: Box, { west, south, east, north }: Box): Overlap {

@@ -11,8 +11,10 @@ export interface CellRange {
   inside: boolean;
 }
 
-/** More cells on the edge mean fewer rows to check, and more ranges to look up. */
-const EDGE_CELLS = 40;
+interface Cell {
+  first: number;
+  box: Box;
+}
 
 function joinNeighbours(ranges: CellRange[]): CellRange[] {
   const joined: CellRange[] = [];
@@ -24,24 +26,41 @@ function joinNeighbours(ranges: CellRange[]): CellRange[] {
   return joined;
 }
 
-/** Geohash prefixes of mixed length that hold the whole area between them, as ranges that do not overlap. */
-export function cover(area: Area, edgeCells: number = EDGE_CELLS): CellRange[] {
+/**
+ * Geohash prefixes of mixed length that hold the whole area between them, as ranges that do not overlap. Cells on the
+ * edge are halved until there are `edgeCells` of them.
+ */
+export function cover(area: Area, edgeCells: number): CellRange[] {
   const ranges: CellRange[] = [];
-  let cells: { first: number; box: Box }[] = [{ first: 0, box: WORLD }];
-  for (let bits = 0; cells.length; bits++) {
-    const size = 2 ** (CELL_BITS - bits);
-    const judged = cells.map((cell) => ({ ...cell, overlap: overlap(area, cell.box) }));
-    const edge = judged.filter((cell) => cell.overlap === 'edge');
-    const fineEnough = edge.length >= edgeCells || bits === CELL_BITS;
-    for (const { first, overlap } of judged) {
-      const inside = overlap === 'inside';
-      if (inside || (fineEnough && overlap === 'edge')) ranges.push({ first, last: first + size - 1, inside });
+  let cells: Cell[] = [{ first: 0, box: WORLD }];
+  for (let bits = 0, size = 2 ** CELL_BITS; cells.length; bits++, size /= 2) {
+    const edge: Cell[] = [];
+    for (const cell of cells) {
+      const verdict = overlap(area, cell.box);
+      if (verdict === 'edge') edge.push(cell);
+      if (verdict === 'inside') ranges.push({ first: cell.first, last: cell.first + size - 1, inside: true });
     }
-    cells = fineEnough
-      ? []
-      : edge.flatMap(({ first, box }) =>
-          halves(box, bits).map((half, bit) => ({ first: first + (bit * size) / 2, box: half }))
-        );
+    cells = [];
+    for (const { first, box } of edge) {
+      if (edge.length >= edgeCells || bits === CELL_BITS) {
+        ranges.push({ first, last: first + size - 1, inside: false });
+      } else {
+        const [lower, upper] = halves(box, bits);
+        cells.push({ first, box: lower }, { first: first + size / 2, box: upper });
+      }
+    }
   }
   return joinNeighbours(ranges);
+}
+
+/** The prefixes of `bits` that these ranges touch, unless they are more than `most`. */
+export function prefixesOf(ranges: CellRange[], bits: number, most: number): number[] | undefined {
+  const size = 2 ** (CELL_BITS - bits);
+  const prefixes = new Set<number>();
+  for (const { first, last } of ranges) {
+    for (let prefix = Math.floor(first / size); prefix * size <= last; prefix++) {
+      if (prefixes.add(prefix).size > most) return undefined;
+    }
+  }
+  return [...prefixes];
 }

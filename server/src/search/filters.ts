@@ -5,19 +5,27 @@ import {
   languageLevels,
   limits,
   qualifications,
+  type EmploymentType,
+  type Industry,
   type SearchQuery,
 } from '@nahstelle/contract';
 import { sql, type SQL } from 'drizzle-orm';
-import { wordPatterns } from '../places';
+import { foldedWords, holding } from '../places';
 
-/** The range is for the index, which can check only ranges; the bit mask then drops what lies between the choices. */
-function oneOf<T>(column: string, all: readonly T[], chosen: T[] = []): SQL[] {
-  const positions = [...new Set(chosen.map((value) => all.indexOf(value)))];
-  if (!positions.length || positions.length === all.length) return [];
-  const [name, first, last] = [sql.identifier(column), Math.min(...positions), Math.max(...positions)];
+/** The range is for the index, which checks ranges fastest; the bit mask then drops what lies between the choices. */
+function ofTypes(chosen: EmploymentType[] = []): SQL[] {
+  const positions = [...new Set(chosen.map((type) => employmentTypes.indexOf(type)))];
+  if (!positions.length || positions.length === employmentTypes.length) return [];
+  const [first, last] = [Math.min(...positions), Math.max(...positions)];
   const mask = positions.reduce((bits, position) => bits | (1 << position), 0);
   const hasGaps = positions.length <= last - first;
-  return [sql`${name} between ${first} and ${last}`, ...(hasGaps ? [sql`(${mask}::int >> ${name}) & 1 = 1`] : [])];
+  return [sql`type between ${first} and ${last}`, ...(hasGaps ? [sql`(${mask}::int >> type) & 1 = 1`] : [])];
+}
+
+/** An index that starts with the industry reads only the chosen ones. */
+function inIndustries(chosen: Industry[] = []): SQL[] {
+  const positions = chosen.map((industry) => industries.indexOf(industry));
+  return positions.length ? [sql`industry = any(${sql.param(positions)}::smallint[])`] : [];
 }
 
 /** `languages` holds one byte for each need: with those that the candidate meets trimmed off, none may be left. */
@@ -30,12 +38,12 @@ function speaks(spoken: NonNullable<SearchQuery['languages']>): SQL {
   return sql`btrim(languages, ${Buffer.from(met)}::bytea) = ''`;
 }
 
-/** Conditions on `search_postings` that its geohash index can answer alone. */
+/** Conditions on `search_postings` that its geohash indexes can answer alone. */
 export function facetFilters(query: SearchQuery): SQL[] {
   const { minExperience, minSalary, qualification, languages, startFrom } = query;
   return [
-    ...oneOf('type', employmentTypes, query.types),
-    ...oneOf('industry', industries, query.industries),
+    ...ofTypes(query.types),
+    ...inIndustries(query.industries),
     qualification !== undefined && sql`qualification <= ${qualifications.indexOf(qualification)}`,
     minExperience !== undefined && sql`experience <= ${Math.fround(minExperience)}`,
     // An unknown salary is stored as the highest number, and no start date as the latest day.
@@ -47,10 +55,16 @@ export function facetFilters(query: SearchQuery): SQL[] {
   ].filter((condition) => condition !== false);
 }
 
+/** The index is asked only for trigrams that do not overlap: half the work, and hardly more rows to check. */
+function hasWord(word: string): SQL[] {
+  const pieces = word.match(/.{1,5}$|.{3}/gsu) ?? [];
+  return [sql`words like ${holding(...pieces)}`, ...(pieces.length > 1 ? [sql`strpos(words, ${word}) > 0`] : [])];
+}
+
 /** Conditions on `search_postings` that have an index of their own. */
 export function keyFilters({ q = '', companyId, siteId }: SearchQuery): SQL[] {
   return [
-    ...wordPatterns(q).map((pattern) => sql`words like search_fold(${pattern})`),
+    ...foldedWords(q).flatMap(hasWord),
     companyId !== undefined && sql`company_id = ${companyId}`,
     siteId !== undefined && sql`site_id = ${siteId}`,
   ].filter((condition) => condition !== false);

@@ -1,5 +1,5 @@
 import type { SearchHint, SearchQuery } from '@nahstelle/contract';
-import type { Db } from '../platform/database';
+import type { Database } from '../platform/database';
 import { countMatches, readSearch, type Search } from './matches';
 
 const RADII_KM = [10, 25, 50, 100, 200];
@@ -19,22 +19,22 @@ const withoutFilter: Record<Exclude<SearchHint['change'], 'radiusKm'>, Partial<S
 
 const conditionCount = ({ facets, keys }: Search): number => facets.length + keys.length;
 
-async function widerRadius(db: Db, query: SearchQuery): Promise<SearchHint[]> {
+async function widerRadius(database: Database, query: SearchQuery): Promise<SearchHint[]> {
   for (const radiusKm of RADII_KM.filter((radius) => radius > query.radiusKm)) {
-    const total = await countMatches(db, readSearch({ ...query, radiusKm }));
+    const total = await countMatches(database, readSearch({ ...query, radiusKm }));
     if (total) return [{ change: 'radiusKm', radiusKm, total }];
   }
   return [];
 }
 
 /** For a search that finds nothing: the smallest radius that finds something, then each filter whose removal does. */
-export async function findHints(db: Db, query: SearchQuery): Promise<SearchHint[]> {
+export async function findHints(database: Database, query: SearchQuery): Promise<SearchHint[]> {
   const search = readSearch(query);
-  if (await countMatches(db, search)) return [];
-  const hints = search.area.circle ? await widerRadius(db, query) : [];
+  if (await countMatches(database, search)) return [];
+  const hints = search.area.circle ? await widerRadius(database, query) : [];
   for (const [change, dropped] of Object.entries(withoutFilter)) {
     const looser = readSearch({ ...query, ...dropped });
-    const total = conditionCount(looser) < conditionCount(search) ? await countMatches(db, looser) : 0;
+    const total = conditionCount(looser) < conditionCount(search) ? await countMatches(database, looser) : 0;
     if (total) hints.push({ change: change as SearchHint['change'], total });
   }
   return hints;

@@ -1,65 +1,107 @@
-import { id, type Page, type SearchSort } from '@nahstelle/contract';
+import { distanceKm, id, type Reply, type SearchSort } from '@nahstelle/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
-import { rows, type Db } from '../platform/database';
+import type { Database } from '../platform/database';
+import { found } from '../platform/errors';
 import { byTime, readCursor, toPage, type PageQuery } from '../platform/paging';
-import { distanceFrom, type Circle } from './area';
-import { isMatch, scanPostings, type Search } from './matches';
+import { postingCards } from '../postings/cards';
+import { distanceFrom, liesIn, reachKm, ROUNDING_KM, type Circle } from './area';
+import { cover } from './cover';
+import { allOf, isMatch, listOf, rowsFor, scanPostings, selectTotal, type Search } from './matches';
 
-interface Listed {
-  id: string;
-  /** What the list is sorted by. */
-  rank: number | string;
+interface Order {
+  /** `id`, and the `rank` that the list is sorted by. */
+  columns: SQL;
+  /** The page, and one more, out of rows with those columns. */
+  pageOf(matches: SQL): SQL;
+  /** The same page without reading every match. It may use the column `total`. */
+  shortcut(): SQL;
 }
 
 const distanceAndId = z.tuple([z.number().min(0).max(1000), id]);
 
-/** Sorting up to this many matches costs less than any way around it. */
-const FEW = 1500;
-const GROWTH = 3;
+const RINGS_KM = [1, 3, 9, 27, 81, Infinity];
+/** Every posting in a ring's cells has its distance taken anyway, so a rough cover will do. */
+const RING_EDGE_CELLS = 6;
 
-/** Looks in a small circle first, and widens it until the page is full: nothing outside can be nearer. */
-async function nearest(db: Db, search: Search, circle: Circle, total: number, page: PageQuery): Promise<Listed[]> {
-  const [lastKm, lastId] = page.cursor ? readCursor(page.cursor, distanceAndId) : [0, ''];
-  const wanted = page.limit + 1;
-  const columns = sql`posting_id as id, ${distanceFrom(circle.centre)} as rank`;
-  const evenlySpreadKm = circle.radiusKm * Math.sqrt(wanted / total);
-  for (let reach = total <= FEW || search.keys.length ? Infinity : evenlySpreadKm; ; reach *= GROWTH) {
-    const radiusKm = Math.min(Math.hypot(lastKm, reach), circle.radiusKm);
-    const within = scanPostings({ ...search, area: { ...search.area, circle: { ...circle, radiusKm } } }, columns);
-    const found = await rows<Listed>(
-      db,
-      sql`select * from (${within}) matches where (rank, id) > (${lastKm}, ${lastId}) order by rank, id limit ${wanted}`
+/** Reads ring after ring around the centre, and stops at the one that fills the page: nothing outside can be nearer. */
+function nearest({ area: { box }, facets }: Search, { centre, radiusKm }: Circle, { cursor, limit }: PageQuery): Order {
+  const [lastKm, lastId] = cursor ? readCursor(cursor, distanceAndId) : [0, ''];
+  const columns = sql`posting_id as id, ${distanceFrom(centre)} as rank`;
+  const pageOf = (matches: SQL): SQL =>
+    sql`select * from (${matches}) matches where (rank, id) > (${lastKm}, ${lastId}) order by rank, id limit ${limit + 1}`;
+
+  function shortcut(): SQL {
+    const radii = [...new Set(RINGS_KM.map((km) => Math.min(Math.hypot(lastKm, km), radiusKm + ROUNDING_KM)))];
+    const ranges = radii.flatMap((km) =>
+      cover({ box, circle: { centre, radiusKm: km } }, RING_EDGE_CELLS).map(({ first, last }) => ({ first, last, km }))
     );
-    if (found.length === wanted || radiusKm === circle.radiusKm) return found;
+    const inRing = sql`
+      select found.*
+      from (
+        select * from unnest(${listOf(ranges, 'first')}::bigint[], ${listOf(ranges, 'last')}::bigint[], ${listOf(ranges, 'km')}::float8[])
+          as range (first, last, km)
+        where km = ring.up_to offset 0
+      ) range
+      cross join lateral (
+        select ${columns} from search_postings
+        where cell between range.first and range.last and ${allOf([...facets, ...liesIn({ box })])} offset 0
+      ) found
+      where rank > ring.beyond and rank <= ring.up_to`;
+    return sql`
+      select page.*
+      from unnest(${sql.param([-1, ...radii.slice(0, -1)])}::float8[], ${sql.param(radii)}::float8[]) as ring (beyond, up_to)
+      cross join lateral (${pageOf(inRing)}) page
+      limit least(total, ${limit + 1})`;
   }
+  return { columns, pageOf, shortcut };
 }
 
-/** With many matches, going back through all postings by date fills a page sooner than sorting the matches does. */
-async function newest(db: Db, search: Search, total: number, page: PageQuery): Promise<Listed[]> {
-  const { after = sql`true`, order } = byTime('newest', sql`published_at`, sql`posting_id`, page);
-  const matches: SQL =
-    total <= FEW
-      ? scanPostings(search, sql`posting_id, published_at`)
-      : sql`select posting_id, published_at from search_postings where ${isMatch(search)}`;
-  return rows<Listed>(
-    db,
-    sql`
-      select posting_id as id, to_json(published_at) #>> '{}' as rank from (${matches}) matches
-      where ${after} order by ${sql.join(order, sql`, `)} limit ${page.limit + 1}`
-  );
+/** Past this many matches, going back through all postings by date fills a page sooner than sorting the matches does. */
+const FEW = 2500;
+
+function newest(search: Search, page: PageQuery): Order {
+  const { after = sql`true`, order } = byTime('newest', sql`rank`, sql`id`, page);
+  const columns = sql`posting_id as id, published_at as rank`;
+  const pageOf = (matches: SQL): SQL =>
+    sql`select * from (${matches}) matches where ${after} order by ${sql.join(order, sql`, `)} limit ${page.limit + 1}`;
+  const shortcut = (): SQL => sql`
+    select * from (${pageOf(scanPostings(search, columns))}) sorted where total <= ${FEW}
+    union all
+    select * from (${pageOf(sql`select ${columns} from search_postings where ${isMatch(search)}`)}) walked where total > ${FEW}`;
+  return { columns, pageOf, shortcut };
 }
 
-/** One page of the search's `total` matches. Without a centre there is no distance, so the order is by date. */
-export async function findPage(
-  db: Db,
+const NARROW_KM = 30;
+
+/** Where words, ids or a few industries nearby lead straight to the matches, one pass both counts and sorts them. */
+function selectPage(search: Search, { columns, pageOf, shortcut }: Order): SQL {
+  const asList = (page: SQL): SQL => sql`(select coalesce(json_agg(listed), '[]') from (${page}) listed) as listed`;
+  const isNarrow = search.keys.length > 0 || (search.industries > 0 && reachKm(search.area) <= NARROW_KM);
+  if (!isNarrow) return sql`select total, ${asList(shortcut())} from (${selectTotal(search)}) counted`;
+  return sql`
+    with found as materialized (${scanPostings(search, columns)})
+    select (select count(*)::int from found) as total, ${asList(pageOf(sql`table found`))}`;
+}
+
+/** One page of cards, and the number of matches. Without a centre there is no distance, so the order is by date. */
+export async function listMatches(
+  database: Database,
   search: Search,
-  total: number,
   query: PageQuery & { sort?: SearchSort }
-): Promise<Page<Listed>> {
+): Promise<Reply<'searchPostings'>> {
   const { circle } = search.area;
-  const found = await (circle && query.sort !== 'newest'
-    ? nearest(db, search, circle, total, query)
-    : newest(db, search, total, query));
-  return toPage(found, query.limit, ({ rank, id }) => [rank, id]);
+  const order = circle && query.sort !== 'newest' ? nearest(search, circle, query) : newest(search, query);
+  type Row = { total: number; listed: { id: string; rank: number | string }[] };
+  const { total, listed } = found(await rowsFor<Row>(database, search, selectPage(search, order)));
+  const { items, nextCursor } = toPage(listed, query.limit, ({ rank, id }) => [rank, id]);
+  const cards = await postingCards(
+    database.db,
+    items.map(({ id }) => id)
+  );
+  return {
+    items: cards.map((card) => ({ ...card, distanceKm: circle && distanceKm(circle.centre, card.geo) })),
+    nextCursor,
+    total,
+  };
 }

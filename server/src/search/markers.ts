@@ -1,22 +1,15 @@
 import { limits, type Geo, type Marker } from '@nahstelle/contract';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { logoPath } from '../companies/refs';
-import { rows, type Db } from '../platform/database';
+import type { Database } from '../platform/database';
 import { GERMANY } from '../places';
 import { bounds, intersection, type Area } from './area';
 import { CELL_BITS } from './cover';
-import { scanCounts, type Search } from './matches';
+import { isUnfiltered, rowsFor, scanSites, type Search } from './matches';
 
-interface SiteCount {
-  siteId: string;
-  count: number;
-}
-
-interface Group extends Geo {
-  /** Null where the group has several sites. */
-  siteId: string | null;
-  count: number;
-}
+export type MarkerRow = Geo & { count: number } & (
+    { siteId: string; companyId: string; name: string; logoId: string | null } | { siteId: null }
+  );
 
 /** The longest geohash prefix, in bits, of which the area holds no more than there may be markers. */
 export function groupingBits(area: Area): number {
@@ -30,57 +23,48 @@ export function groupingBits(area: Area): number {
   return bits;
 }
 
-async function groupSites(db: Db, search: Search, bits: number): Promise<Group[]> {
-  const prefix = sql`cell >> ${sql.raw(String(CELL_BITS - bits))}`;
-  const parts = scanCounts(
-    search,
-    [sql`${prefix} as prefix, min(site_id), max(site_id), sum(lat) as lat, sum(lng) as lng, count(*) as points`],
-    prefix
-  );
-  const groups = await rows<Group>(
-    db,
-    sql`
-      select case when min(min) = max(max) then min(min) end as "siteId", sum(count)::int as count,
-        sum(lat) / sum(points) as lat, sum(lng) / sum(points) as lng
-      from (${parts}) parts group by prefix order by prefix`
-  );
-  // The grid is chosen for Germany; only sites far beyond it can overfill it.
-  return groups.length > limits.markers ? groupSites(db, search, bits - 1) : groups;
-}
-
 /** Seven decimals are a centimetre; more would only make the reply larger. */
 const rounded = (degrees: number): number => Math.round(degrees * 1e7) / 1e7;
 
-async function siteMarkers(db: Db, sites: SiteCount[]): Promise<Marker[]> {
-  if (!sites.length) return [];
-  const found = await rows<SiteCount & Geo & { companyId: string; name: string; logoId: string | null }>(
-    db,
-    sql`
-      select s.lat, s.lng, found.count, s.id as "siteId", c.id as "companyId", c.name, c.logo_id as "logoId"
-      from unnest(${sql.param(sites.map(({ siteId }) => siteId))}::text[], ${sql.param(sites.map(({ count }) => count))}::int[])
-        as found (id, count)
-      join sites s on s.id = found.id
-      join companies c on c.id = s.company_id
-      order by s.id`
-  );
-  return found.map(({ lat, lng, logoId, ...site }) => ({
-    lat: rounded(lat),
-    lng: rounded(lng),
-    ...site,
-    logoPath: logoPath(logoId) ?? undefined,
-  }));
+export function toMarker(row: MarkerRow): Marker {
+  const group = { lat: rounded(row.lat), lng: rounded(row.lng), count: row.count };
+  if (row.siteId === null) return group;
+  const { siteId, companyId, name, logoId } = row;
+  return Object.assign(group, { siteId, companyId, name, logoPath: logoPath(logoId) ?? undefined });
 }
 
-/** One marker for each site. Past the limit, one for each cell of a grid that stays put during a pan. */
-export async function findMarkers(db: Db, search: Search): Promise<Marker[]> {
-  const bySite = scanCounts(search, [sql`site_id as "siteId"`], sql`site_id`);
-  const sites = await rows<SiteCount>(db, sql`select * from (${bySite}) sites limit ${limits.markers + 1}`);
-  if (sites.length <= limits.markers) return siteMarkers(db, sites);
+/**
+ * One marker for each of `sites`; past the limit, one for each cell of a grid that stays put during a pan. Sites that
+ * are `stored` with their counts are read a second time faster than they are copied.
+ */
+export function selectMarkers(sites: SQL, gridBits: number, { stored }: { stored: boolean }): SQL {
+  const most = sql.raw(String(limits.markers));
+  return sql`
+    with found as ${stored ? sql`not materialized` : sql`materialized`} (${sites}),
+      first as materialized (select * from found limit ${most} + 1)
+    select lat, lng, count, site_id as "siteId", company.*
+    from (
+      select site_id, lat, lng, count from first where (select count(*) from first) <= ${most}
+      union all
+      select * from (
+        select case count(*) when 1 then min(site_id) end, sum(lat) / count(*), sum(lng) / count(*), sum(count)::int
+        from found group by cell >> ${CELL_BITS - gridBits}::int offset 0
+      ) grouped where (select count(*) from first) > ${most}
+    ) marks
+    left join lateral (
+      select company_id as "companyId", name, logo_id as "logoId"
+      from search_sites where site_id = marks.site_id offset 0
+    ) company on true
+    order by lat, lng, site_id`;
+}
 
-  const groups = await groupSites(db, search, groupingBits(search.area));
-  const alone = groups.flatMap(({ siteId, count }) => (siteId === null ? [] : { siteId, count }));
-  const several = groups.flatMap(({ siteId, lat, lng, count }) =>
-    siteId === null ? { lat: rounded(lat), lng: rounded(lng), count } : []
-  );
-  return [...several, ...(await siteMarkers(db, alone))];
+export async function findMarkers(
+  database: Database,
+  search: Search,
+  gridBits: number = groupingBits(search.area)
+): Promise<Marker[]> {
+  const query = selectMarkers(scanSites(search), gridBits, { stored: isUnfiltered(search) });
+  const marks = await rowsFor<MarkerRow>(database, search, query);
+  // The grid is chosen for Germany; only sites far beyond it can overfill it.
+  return marks.length > limits.markers ? findMarkers(database, search, gridBits - 1) : marks.map(toMarker);
 }

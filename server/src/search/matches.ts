@@ -1,16 +1,20 @@
 import type { SearchQuery } from '@nahstelle/contract';
-import { sql, type SQL } from 'drizzle-orm';
-import { rows, type Db } from '../platform/database';
+import { sql, type Param, type SQL } from 'drizzle-orm';
+import { rows, type Database } from '../platform/database';
+import { found } from '../platform/errors';
 import { geohashCell, resolveCentre, type Box } from '../places';
-import { intersection, liesIn, type Area } from './area';
-import { cover } from './cover';
+import { intersection, liesIn, reachKm, type Area } from './area';
+import { cover, prefixesOf } from './cover';
 import { facetFilters, keyFilters } from './filters';
+import { preparedRows } from './prepared';
 
 /** What markers, list and count all look for. */
 export interface Search {
   area: Area;
   facets: SQL[];
   keys: SQL[];
+  /** How many were chosen; 0 for all. */
+  industries: number;
 }
 
 /** Less than a geohash can tell apart, more than a coordinate's rounding. */
@@ -29,21 +33,37 @@ export function readSearch(query: SearchQuery, viewport?: Box): Search {
     area: { circle: centre && { centre, radiusKm: query.radiusKm }, box },
     facets: facetFilters(query),
     keys: keyFilters(query),
+    industries: query.industries?.length ?? 0,
   };
 }
 
-const allOf = (conditions: SQL[]): SQL => (conditions.length ? sql.join(conditions, sql` and `) : sql`true`);
+export const allOf = (conditions: SQL[]): SQL => (conditions.length ? sql.join(conditions, sql` and `) : sql`true`);
+
+/** Past this many, prefixes cost the text index more than they save it. */
+const TEXT_PREFIXES = 40;
+
+/** The text index also holds three prefixes of each posting's geohash, and so skips what is far away. */
+function nearby(area: Area): SQL[] {
+  const ranges = cover(area, TEXT_PREFIXES);
+  const prefixes = [20, 18, 16].map((bits) => prefixesOf(ranges, bits, TEXT_PREFIXES)).find(Boolean);
+  return prefixes ? [sql`array[cell >> 30, cell >> 32, cell >> 34] && ${sql.param(prefixes)}::bigint[]`] : [];
+}
 
 /** The whole search as one condition on `search_postings`, for a scan that some other index leads. */
-export const isMatch = ({ area, facets, keys }: Search): SQL => allOf([...keys, ...facets, ...liesIn(area)]);
+export function isMatch({ area, facets, keys }: Search): SQL {
+  return allOf([...keys, ...(keys.length ? nearby(area) : []), ...facets, ...liesIn(area)]);
+}
+
+/** One field of all the ranges, as an array parameter. */
+export const listOf = <R>(ranges: R[], name: keyof R): Param => sql.param(ranges.map((range) => range[name]));
 
 /** The geohash prefixes, then the exact check where a prefix is on the area's edge. */
-function scanByGeohash({ area, facets }: Search, table: SQL, columns: SQL, ending: SQL): SQL {
-  const ranges = cover(area);
-  const list = (name: 'first' | 'last' | 'inside'): unknown => sql.param(ranges.map((range) => range[name]));
+function scanByGeohash({ area, facets, industries }: Search, table: SQL, columns: SQL, ending: SQL): SQL {
+  // A finer edge means fewer rows to check, but more ranges to look up, and each once for every industry.
+  const ranges = cover(area, Math.min(16 + reachKm(area) * 0.6, 150) / Math.sqrt(1 + industries));
   return sql`
     select found.*
-    from unnest(${list('first')}::bigint[], ${list('last')}::bigint[], ${list('inside')}::boolean[])
+    from unnest(${listOf(ranges, 'first')}::bigint[], ${listOf(ranges, 'last')}::bigint[], ${listOf(ranges, 'inside')}::boolean[])
       as range (first, last, inside)
     cross join lateral (
       select ${columns} from ${table}
@@ -59,23 +79,30 @@ export function scanPostings(search: Search, columns: SQL, ending: SQL = sql`off
     : scanByGeohash(search, sql`search_postings`, columns, ending);
 }
 
-/**
- * Selects `count`, the number of matching postings, for each group in each part of the area; a site is always in one
- * part. With no filter the sites' own counts answer. `columns` may use `cell`, `lat`, `lng` and `site_id`.
- */
-export function scanCounts(search: Search, columns: SQL[] = [], groupBy: SQL = sql`()`): SQL {
-  const isFiltered = search.facets.length + search.keys.length > 0;
-  const count = isFiltered ? sql`count(*)::int as count` : sql`sum(postings)::int as count`;
-  const [selected, ending] = [sql.join([...columns, count], sql`, `), sql`group by ${groupBy}`];
-  return isFiltered
-    ? scanPostings(search, selected, ending)
-    : scanByGeohash(search, sql`search_sites`, selected, ending);
+/** Whether the counts that are kept for the sites can answer, with no look at their postings. */
+export const isUnfiltered = ({ facets, keys }: Search): boolean => facets.length + keys.length === 0;
+
+/** Selects each site with matches once, with their `count`. */
+export function scanSites(search: Search): SQL {
+  const site = sql`cell, site_id, lat, lng`;
+  return isUnfiltered(search)
+    ? scanByGeohash(search, sql`search_sites`, sql`${site}, postings as count`, sql`offset 0`)
+    : scanPostings(search, sql`${site}, count(*)::int`, sql`group by ${site}`);
 }
 
-export async function countMatches(db: Db, search: Search): Promise<number> {
-  const [row] = await rows<{ total: number | null }>(
-    db,
-    sql`select sum(count)::int as total from (${scanCounts(search)}) parts`
-  );
-  return row?.total ?? 0;
+/** Selects one row with the `total` of matches. */
+export function selectTotal(search: Search): SQL {
+  const parts = isUnfiltered(search)
+    ? scanByGeohash(search, sql`search_sites`, sql`sum(postings) as count`, sql``)
+    : scanPostings(search, sql`count(*)`);
+  return sql`select coalesce(sum(count), 0)::int as total from (${parts}) parts`;
+}
+
+/** A geohash scan has one good plan whatever its values, and is prepared. Words and ids need a plan of their own. */
+export function rowsFor<T>(database: Database, search: Search, query: SQL): Promise<T[]> {
+  return search.keys.length ? rows<T>(database.db, query) : preparedRows<T>(database, query);
+}
+
+export async function countMatches(database: Database, search: Search): Promise<number> {
+  return found(await rowsFor<{ total: number }>(database, search, selectTotal(search))).total;
 }

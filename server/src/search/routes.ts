@@ -1,40 +1,24 @@
-import { distanceKm } from '@nahstelle/contract';
 import type { Handlers } from '../platform/handlers';
-import { postingCards } from '../postings/cards';
 import { findHints } from './hints';
-import { findPage } from './list';
+import { listMatches } from './list';
 import { findMarkers } from './markers';
 import { countMatches, readSearch } from './matches';
 
 export const searchHandlers = {
-  async searchPostings({ query }, { db }) {
-    const search = readSearch(query);
-    const total = await countMatches(db, search);
-    const { items, nextCursor } = await findPage(db, search, total, query);
-    const cards = await postingCards(
-      db,
-      items.map(({ id }) => id)
-    );
-    const centre = search.area.circle?.centre;
-    return {
-      items: cards.map((card) => ({ ...card, distanceKm: centre && distanceKm(centre, card.geo) })),
-      nextCursor,
-      total,
-    };
-  },
+  searchPostings: ({ query }, { database }) => listMatches(database, readSearch(query), query),
 
-  async getMarkers({ query }, { db }) {
+  async getMarkers({ query }, { database }) {
     const { bbox } = query;
     const viewport = bbox && { west: bbox[0], south: bbox[1], east: bbox[2], north: bbox[3] };
-    const markers = await findMarkers(db, readSearch(query, viewport));
+    const markers = await findMarkers(database, readSearch(query, viewport));
     return { markers, total: markers.reduce((sum, { count }) => sum + count, 0) };
   },
 
-  async countPostings({ query }, { db }) {
-    return { total: await countMatches(db, readSearch(query)) };
+  async countPostings({ query }, { database }) {
+    return { total: await countMatches(database, readSearch(query)) };
   },
 
-  async getSearchHints({ query }, { db }) {
-    return { hints: await findHints(db, query) };
+  async getSearchHints({ query }, { database }) {
+    return { hints: await findHints(database, query) };
   },
 } satisfies Handlers;
