@@ -1,8 +1,9 @@
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { settingsHelp } from '../platform/settings';
 import { sampleData } from '../sample/tables';
 import { everything } from '../testing/checkpoint';
 import { inStorage, newStorage, scratchFolder, serveStorage } from '../testing/databases';
@@ -29,6 +30,11 @@ test('--help explains each command and the settings', async () => {
   for (const name of ['demo', 'serve', 'companies', 'reports', 'addresses', 'backup', 'restore', 'PUBLIC_URL'])
     expect(help).toMatch(new RegExp(`^  ${name} .* \\w+ \\w+`, 'm'));
   expect(await refusal(['bakup'])).toContain('Did you mean backup?');
+});
+
+test('the manual names every setting', () => {
+  const manual = readFileSync('docs/operating.md', 'utf8');
+  expect(Object.keys(settingsHelp).filter((name) => !manual.includes(`\`${name}\``))).toEqual([]);
 });
 
 describe('refuses, and says why,', () => {
