@@ -1,15 +1,16 @@
 import { describe, expect, test } from 'vitest';
 import { dateOf, DAY, plus } from '../platform/clock';
-import { PDF, upload } from '../testing/people';
+import { newRecruiter, PDF, upload } from '../testing/people';
 import { testServer } from '../testing/server';
 import { applicationIn, noticeKinds, story, wait } from './testing/scenes';
 
 const server = await testServer();
+const recruiter = await newRecruiter(server);
 const inDays = (days) => plus(server.clock.now(), days * DAY);
 
 describe('tasks', () => {
   test('open tasks are listed by due date, undated last, and stay when overdue', async () => {
-    const { id, recruiter, candidate } = await applicationIn(server, 'in_review');
+    const { id, candidate } = await applicationIn(server, 'in_review', { recruiter });
     for (const [title, dueAt] of [['undated'], ['late', inDays(5)], ['soon', inDays(1)], ['undated', null]]) {
       await recruiter.ok('addTask', { id, body: { title, dueAt } });
     }
@@ -20,7 +21,7 @@ describe('tasks', () => {
   });
 
   test('a document that was asked for joins the application and its timeline', async () => {
-    const { id, recruiter, candidate, read } = await applicationIn(server, 'in_review');
+    const { id, candidate, read } = await applicationIn(server, 'in_review', { recruiter });
     const task = await recruiter.ok('addTask', { id, body: { title: 'Zeugnis', needsDocument: true } });
     expect(await read()).toMatchObject({ step: 'do_task', turn: 'candidate' });
     const done = (documentId?) => ({ id: task.id, body: { done: true, documentId } });
@@ -39,7 +40,7 @@ describe('tasks', () => {
   });
 
   test('a task cannot be due in the past, or belong to a closed application', async () => {
-    const { id, recruiter } = await applicationIn(server, 'submitted');
+    const { id } = await applicationIn(server, 'submitted', { recruiter });
     const body = { title: 'Zeugnis' };
     expect(await recruiter.faults('addTask', { id, body: { ...body, dueAt: inDays(-1) } })).toHaveProperty('dueAt');
     await recruiter.ok('moveApplication', { id, body: { status: 'rejected' } });
@@ -49,8 +50,8 @@ describe('tasks', () => {
 
 describe('offers', () => {
   async function offered(offer = {}) {
-    const scene = await applicationIn(server, 'interview');
-    await scene.recruiter.ok('moveApplication', { id: scene.id, body: { status: 'offer', offer } });
+    const scene = await applicationIn(server, 'interview', { recruiter });
+    await recruiter.ok('moveApplication', { id: scene.id, body: { status: 'offer', offer } });
     const answer = (body) => scene.candidate.outcome('answerOffer', { id: scene.id, body });
     return { ...scene, answer };
   }
@@ -65,7 +66,7 @@ describe('offers', () => {
   });
 
   test('accepting leaves the status, and prompts the recruiter to confirm the hire', async () => {
-    const { candidate, recruiter, answer, read } = await offered();
+    const { candidate, answer, read } = await offered();
     expect(await answer({ accept: true })).toBe('200');
     expect(await read()).toMatchObject({ status: 'offer', step: 'confirm_hire', turn: 'company' });
     expect(await candidate.all('listTasks')).toEqual([]);
@@ -74,7 +75,7 @@ describe('offers', () => {
   });
 
   test('declining withdraws', async () => {
-    const { recruiter, answer, read } = await offered();
+    const { answer, read } = await offered();
     await answer({ accept: false, note: 'Ich habe etwas anderes.' });
     expect((await read()).timeline.at(-1)).toMatchObject({ status: 'withdrawn', note: 'Ich habe etwas anderes.' });
     expect(await noticeKinds(recruiter)).toContain('offer_declined');
@@ -82,7 +83,7 @@ describe('offers', () => {
   });
 
   test('when the date passes both are told once, and the offer stays open', async () => {
-    const { candidate, recruiter, answer, read } = await offered({ answerBy: dateOf(inDays(1)) });
+    const { candidate, answer, read } = await offered({ answerBy: dateOf(inDays(1)) });
     await wait(server, DAY);
     expect(story(await read())).not.toContain('offer_overdue');
     await wait(server, DAY);
@@ -94,7 +95,7 @@ describe('offers', () => {
   });
 
   test('there is nothing to answer before an offer, and its date cannot be past', async () => {
-    const { id, candidate, recruiter } = await applicationIn(server, 'interview');
+    const { id, candidate } = await applicationIn(server, 'interview', { recruiter });
     const body = { status: 'offer', offer: { answerBy: dateOf(inDays(-1)) } };
     expect(await recruiter.faults('moveApplication', { id, body })).toEqual({
       'offer.answerBy': 'This is in the past.',

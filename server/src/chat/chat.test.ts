@@ -7,14 +7,15 @@ import { testServer } from '../testing/server';
 import { chatAbout, connect, write } from '../testing/socket';
 
 const server = await testServer();
+const usualRecruiter = await newRecruiter(server);
 
-async function newChat(people?) {
+async function newChat(people: object = { recruiter: usualRecruiter }) {
   const { id: applicationId, candidate, recruiter } = await applicationIn(server, 'submitted', people);
   return { applicationId, candidate, recruiter, id: await chatAbout(candidate, applicationId) };
 }
 
 test('a message is trimmed, stored and delivered, and unread until the other side reads it', async () => {
-  const { id, applicationId, candidate, recruiter } = await newChat();
+  const { id, applicationId, candidate, recruiter } = await newChat({});
   expect(await chatAbout(recruiter, applicationId)).toBe(id);
   const [hers, his] = [await connect(candidate), await connect(recruiter)];
   const { message } = await hers.emitWithAck('message:send', { conversationId: id, text: '  <b>Hallo</b> 👋\n' });
