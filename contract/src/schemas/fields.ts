@@ -40,7 +40,8 @@ export const euros = typedNumber(
   z.number(fault('whole_euros')).int(fault('whole_euros')).min(0).max(limits.salary)
 );
 
-export const years = decimal(0, limits.experienceYears);
+/** To two decimals, which the search index tells apart. */
+export const years = decimal(0, limits.experienceYears).transform((value) => Math.round(value * 100) / 100);
 
 export const id = z.string().regex(/^[\w-]{1,64}$/);
 export const token = z.string().regex(/^[\w-]{1,128}$/);

@@ -1,22 +1,9 @@
 import { words, type Industry } from '@nahstelle/contract';
 import type { Degree } from './entries';
-import {
-  writeDate,
-  writeDetail,
-  writeList,
-  writeSpan,
-  type Job,
-  type Period,
-  type Phrases,
-  type Schooling,
-} from './phrases';
+import { periodWriter, writeDate, writeDetail, writeList, type Job, type Phrases, type Schooling } from './phrases';
 
 const month = (month: string): string => writeDate('en-GB', month);
-
-function when({ from, to, isOngoing }: Period): string {
-  if (isOngoing || !to) return `Since ${month(from)}`;
-  return from === to ? `In ${month(from)}` : `From ${writeSpan('en-GB', from, to).join(' to ')}`;
-}
+const when = periodWriter('en-GB', { since: 'Since', in: 'In', from: 'From', to: 'to' });
 
 /** By its sound: "an HR Manager", "a UX Designer". */
 const withArticle = (role: string): string => `${/^([AEIOaeio]|[FHLMNRSX][A-Z])/.test(role) ? 'an' : 'a'} ${role}`;

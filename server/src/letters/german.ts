@@ -1,23 +1,10 @@
 import { words, type Industry } from '@nahstelle/contract';
 import type { Degree } from './entries';
 import { atFirm, atSchool, theCertificate, theSchool } from './german-names';
-import {
-  writeDate,
-  writeDetail,
-  writeList,
-  writeSpan,
-  type Job,
-  type Period,
-  type Phrases,
-  type Schooling,
-} from './phrases';
+import { periodWriter, writeDate, writeDetail, writeList, type Job, type Phrases, type Schooling } from './phrases';
 
 const month = (month: string): string => writeDate('de', month);
-
-function when({ from, to, isOngoing }: Period): string {
-  if (isOngoing || !to) return `Seit ${month(from)}`;
-  return from === to ? `Im ${month(from)}` : `Von ${writeSpan('de', from, to).join(' bis ')}`;
-}
+const when = periodWriter('de', { since: 'Seit', in: 'Im', from: 'Von', to: 'bis' });
 
 const then = (detail: string): string => writeDetail(detail, /^(als|im|in|am|an|bei|beim|für|zum|zur|nach|mit) /);
 

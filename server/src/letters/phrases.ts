@@ -33,9 +33,17 @@ export const writeDate = (locale: string, date: string, day?: 'numeric'): string
 
 export const writeList = (locale: string, items: string[]): string => new Intl.ListFormat(locale).format(items);
 
-/** The start and end of a span of months; within one year, only the end names it. */
-export function writeSpan(locale: string, from: string, to: string): [string, string] {
-  return [writeDate(locale, from).replace(` ${to.slice(0, 4)}`, ''), writeDate(locale, to)];
+/** "Seit Mai 2026", "Im Mai 2026", "Von Mai bis Juli 2026": within one year, only the end names it. */
+export function periodWriter(
+  locale: string,
+  say: Record<'since' | 'in' | 'from' | 'to', string>
+): (period: Period) => string {
+  return ({ from, to, isOngoing }) => {
+    const start = writeDate(locale, from);
+    if (isOngoing || !to) return `${say.since} ${start}`;
+    if (from === to) return `${say.in} ${start}`;
+    return `${say.from} ${start.replace(` ${to.slice(0, 4)}`, '')} ${say.to} ${writeDate(locale, to)}`;
+  };
 }
 
 /** What follows a noun: it reads on if it starts with one of `prepositions`, and else stands in brackets. */

@@ -1,4 +1,4 @@
-import { PgDialect } from 'drizzle-orm/pg-core';
+import { NoopLogger } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { slotsIn } from '../applications/testing/scenes';
 import { newColleague } from '../testing/mailbox';
@@ -10,10 +10,10 @@ import { users } from '../users/tables';
 const server = await testServer();
 
 async function queriesOf(request: () => Promise<unknown>): Promise<number> {
-  const built = vi.spyOn(PgDialect.prototype, 'sqlToQuery');
+  const logged = vi.spyOn(NoopLogger.prototype, 'logQuery');
   await request();
-  const { length } = built.mock.calls;
-  built.mockRestore();
+  const { length } = logged.mock.calls;
+  logged.mockRestore();
   return length;
 }
 

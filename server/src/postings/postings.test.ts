@@ -100,6 +100,10 @@ describe('postings', () => {
     expect(copy).toEqual({ ...original, id: expect.not.stringMatching(id), status: 'draft', publishedAt: null });
   });
 
+  test('years of experience are kept to two decimals', async () => {
+    expect((await publish(recruiter, { minExperienceYears: 1e-60 })).minExperienceYears).toBe(0);
+  });
+
   test('Pay as typed', async () => {
     for (const typed of ['1.100', '1100,00', '1.100 €', '1,100', 1100]) {
       expect(await draft({ salaryMin: typed, salaryMax: '' })).toMatchObject({ salaryMin: 1100, salaryMax: null });
