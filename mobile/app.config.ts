@@ -1,8 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_ID = process.env.APP_ID ?? 'org.example.nahstelle';
-const apiUrl = new URL(process.env.API_URL ?? 'http://127.0.0.1:4000');
-const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY?.trim() || undefined;
+
+const typedUrl = process.env.API_URL?.trim() || 'http://127.0.0.1:4000';
+if (!/^https?:\/\//i.test(typedUrl) || !URL.canParse(typedUrl))
+  throw new Error(`API_URL must look like https://jobs.example.org, but is "${typedUrl}".`);
+const apiUrl = new URL(typedUrl);
 
 /** Links to an https server open in the app, once that server vouches for it (docs/phone.md). */
 const linkHost = apiUrl.protocol === 'https:' ? apiUrl.host : undefined;
@@ -23,6 +28,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    infoPlist: linkHost ? {} : { NSLocalNetworkUsageDescription: permissionTexts.NSLocalNetworkUsageDescription },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -80,4 +86,11 @@ const config: ExpoConfig = {
   extra: { apiUrl: apiUrl.origin, hasMapsKey: Boolean(mapsKey) },
 };
 
-export default config;
+/** Android's release builds refuse plain HTTP, which is all that a trial server on the local network speaks. */
+const withPlainHttp: ConfigPlugin = (base) =>
+  withAndroidManifest(base, (manifest) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults).$['android:usesCleartextTraffic'] = 'true';
+    return manifest;
+  });
+
+export default apiUrl.protocol === 'http:' ? withPlainHttp(config) : config;
