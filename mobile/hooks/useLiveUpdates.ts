@@ -54,7 +54,6 @@ function listen(token: string): () => void {
   // A phone suspends sockets in the background without closing them, so the connection is made anew.
   let suspended = false;
   const appState = AppState.addEventListener('change', (state) => {
-    focusManager.setFocused(state === 'active');
     if (state === 'active' && suspended) {
       realtime.disconnect();
       realtime.connect(token);
@@ -78,6 +77,10 @@ export function useLiveUpdates(onNotice: (notice: Notice) => void): void {
   const { locale } = useText();
 
   useEffect(() => (token ? listen(token) : undefined), [token]);
+  useEffect(() => {
+    const appState = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    return () => appState.remove();
+  }, []);
   useEffect(() => push.onNotification(onNotice), [onNotice]);
   useEffect(() => push.setEnabled(user?.pushEnabled ?? true), [user?.pushEnabled]);
 

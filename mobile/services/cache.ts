@@ -1,18 +1,17 @@
 import type { RouteName } from '@nahstelle/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type DehydratedState, type Query, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   removeOldestQuery,
 } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 import { currentSession } from '@/stores/session';
 import { hasCode } from './errors';
 import { privateStorage } from './privateStorage';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
-/** Android's AsyncStorage cannot read back a value over 2 MB, so only the newest answers are stored. */
-const STORED_QUERIES = 40;
 
 export const isTransient = (error: unknown): boolean => hasCode(error, 'offline', 'unavailable');
 
@@ -45,24 +44,45 @@ const outdated = {
 } as const satisfies Record<string, readonly RouteName[]>;
 export type Topic = keyof typeof outdated;
 
-const isOf = (names: readonly RouteName[], query: Query): boolean => names.includes(query.queryKey[0] as RouteName);
+const routeOf = ({ queryKey }: { queryKey: QueryKey }): RouteName => queryKey[0] as RouteName;
+const isOf = (names: readonly RouteName[], query: Query): boolean => names.includes(routeOf(query));
 
-export function refresh(topic: Topic): Promise<void> {
-  return queryClient.invalidateQueries({ predicate: (query) => isOf(outdated[topic], query) });
+export async function refresh(topic: Topic): Promise<void> {
+  const predicate = (query: Query): boolean => isOf(outdated[topic], query);
+  // Invalidating does not restart a first load, whose answer may be from before the change.
+  await queryClient.cancelQueries({ predicate, type: 'active' });
+  await queryClient.invalidateQueries({ predicate });
 }
 
-/** What stays readable offline. Other people's profiles are left out, and so are one-off look-ups. */
+/**
+ * What stays readable offline: the newest answers of each route, so that many searches push out no application.
+ * Android's AsyncStorage cannot read back a value over 2 MB.
+ */
 // prettier-ignore
-const stored: RouteName[] = [
-  'getAccount', 'getProfile', 'listDocuments', 'getServerInfo', 'searchPostings', 'getMarkers', 'getPosting', 'getCompany',
-  'listSavedPostings', 'getPostingMarks', 'listOwnPostings', 'listApplications', 'countApplications', 'listTasks',
-  'listInterviews', 'listNotices', 'listConversations', 'getConversation', 'listMessages',
-];
-const storedForCandidates: RouteName[] = ['getApplication', 'listInquiries'];
+const storedAnswers: Partial<Record<RouteName, number>> = {
+  getAccount: 1, getProfile: 1, listDocuments: 1, getServerInfo: 1, getPostingMarks: 1, listSavedPostings: 1,
+  searchPostings: 4, getMarkers: 2, getPosting: 15, getCompany: 5, listOwnPostings: 2,
+  listApplications: 8, countApplications: 2, getApplication: 20, listTasks: 1, listInterviews: 2, listNotices: 1,
+  listInquiries: 2, listConversations: 1, getConversation: 10, listMessages: 10,
+};
+/** For a recruiter these hold other people's profiles. */
+const storedOnlyForCandidates: RouteName[] = ['getApplication', 'listInquiries'];
+const searches: RouteName[] = ['searchPostings', 'getMarkers'];
+
+// What leaves the memory leaves the store too, and a phone keeps an app in the background for days.
+for (const name of Object.keys(storedAnswers) as RouteName[])
+  if (!searches.includes(name)) queryClient.setQueryDefaults([name], { gcTime: WEEK_MS });
 
 function isWorthStoring(query: Query): boolean {
-  const allowed = isOf(stored, query) || (currentSession()?.role === 'candidate' && isOf(storedForCandidates, query));
-  return allowed && query.state.data !== undefined;
+  const allowed = currentSession()?.role === 'candidate' || !isOf(storedOnlyForCandidates, query);
+  return allowed && routeOf(query) in storedAnswers && query.state.data !== undefined;
+}
+
+function newestOfEachRoute(queries: DehydratedState['queries']): DehydratedState['queries'] {
+  const newestFirst = [...queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  return Object.entries(storedAnswers).flatMap(([name, count]) =>
+    newestFirst.filter((query) => routeOf(query) === name).slice(0, count)
+  );
 }
 
 const persister = createAsyncStoragePersister({
@@ -71,9 +91,8 @@ const persister = createAsyncStoragePersister({
   retry: removeOldestQuery,
   serialize: (client) => {
     // Saving is throttled, so an account's last save may come after it has signed out.
-    const own = client.buster === owner() ? [...client.clientState.queries] : [];
-    const queries = own.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt).slice(0, STORED_QUERIES);
-    const settled = queries.map((query) => ({
+    const own = client.buster === owner() ? client.clientState.queries : [];
+    const settled = newestOfEachRoute(own).map((query) => ({
       ...query,
       state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
     }));
@@ -81,7 +100,8 @@ const persister = createAsyncStoragePersister({
   },
 });
 
-const owner = (): string => currentSession()?.userId ?? 'guest';
+/** Answers that another version of the app stored may lack what this one reads. */
+const owner = (): string => `${currentSession()?.userId ?? 'guest'} ${Constants.expoConfig?.version}`;
 let stopStoring: (() => void) | undefined;
 
 function startStoring(): void {

@@ -14,6 +14,10 @@ export async function openFile({ route, id, name }: RemoteFile): Promise<void> {
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
 
+export function discardCopy(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
 export function forgetDownloads(): void {
   for (const url of urls.splice(0)) URL.revokeObjectURL(url);
 }

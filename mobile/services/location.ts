@@ -11,13 +11,8 @@ const UNAVAILABLE: Position = { failure: 'unavailable' };
 
 async function readPosition(exact: boolean): Promise<Position> {
   const recent = exact ? null : await Location.getLastKnownPositionAsync({ maxAge: RECENT_MS });
-  const { coords } =
-    recent ??
-    (await Location.getCurrentPositionAsync({
-      accuracy: exact ? Location.Accuracy.High : Location.Accuracy.Balanced,
-      // With location switched off, Android would ask to switch it on at every start.
-      mayShowUserSettingsDialog: exact,
-    }));
+  const accuracy = exact ? Location.Accuracy.High : Location.Accuracy.Balanced;
+  const { coords } = recent ?? (await Location.getCurrentPositionAsync({ accuracy }));
   return { geo: { lat: coords.latitude, lng: coords.longitude } };
 }
 

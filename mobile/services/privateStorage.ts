@@ -7,10 +7,11 @@ export interface Store {
   removeItem: (key: string) => Promise<void>;
 }
 
-/** For the session token. */
+/** For the session token, which no backup carries to another phone. */
 export const secretStorage: Store = {
   getItem: (key) => SecureStore.getItemAsync(key),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value),
+  setItem: (key, value) =>
+    SecureStore.setItemAsync(key, value, { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
   removeItem: (key) => SecureStore.deleteItemAsync(key),
 };
 

@@ -55,11 +55,12 @@ export const realtime: Realtime = {
   },
   async emit(event, payload) {
     if (!socket.connected || !onlineManager.isOnline()) throw offlineError();
+    const { engine } = socket.io;
     try {
       return (await socket.timeout(ACK_TIMEOUT_MS).emitWithAck(event, payload)) as Ack;
     } catch {
       // The connection is dead without having said so. Closing it drops what it still holds, and reconnects.
-      socket.io.engine.close();
+      engine.close();
       throw offlineError();
     }
   },

@@ -24,7 +24,8 @@ export function DateInput({ mode = 'date', value, onChange, clearable, ...field 
   const styles = useInputStyles();
   const { t, format, locale } = useText();
   const { scheme } = useTheme();
-  const [unfolded, setUnfolded] = useState(false);
+  const [opened, setOpened] = useState(false);
+  const unfolded = opened && value !== '';
   const current = value ? parseISO(mode === 'date' ? value : `2000-01-01T${value}`) : new Date();
   const shown = value ? (mode === 'date' ? format.date(value) : value) : t('common.choose');
   const take = (_event: unknown, picked: Date): void =>
@@ -36,7 +37,7 @@ export function DateInput({ mode = 'date', value, onChange, clearable, ...field 
       return DateTimePickerAndroid.open({ mode, value: current, is24Hour: true, onValueChange: take });
     // The wheel reports only changes, so the day that it opens on must count as chosen.
     if (!value) take(undefined, current);
-    setUnfolded(!unfolded);
+    setOpened(!unfolded);
   };
 
   return (
@@ -67,12 +68,12 @@ export function DateInput({ mode = 'date', value, onChange, clearable, ...field 
           />
         ) : null}
       </Row>
-      {unfolded && value ? (
+      {unfolded ? (
         <DateTimePicker
           mode={mode}
           display="spinner"
           value={current}
-          locale={locale}
+          locale={locale === 'de' ? 'de-DE' : 'en-GB'}
           themeVariant={scheme}
           onValueChange={take}
         />
