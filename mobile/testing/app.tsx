@@ -3,6 +3,7 @@ import { AppState, Linking, type AppStateStatus } from 'react-native';
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/go';
 import { queryClient } from '@/services/cache';
+import { realtime } from '@/services/realtime';
 import { useConfirmStore } from '@/stores/confirm';
 import { useDrafts } from '@/stores/drafts';
 import { useMapFocus } from '@/stores/mapFocus';
@@ -39,6 +40,12 @@ export async function closeApp(): Promise<void> {
   await new Promise(setImmediate);
   device.storage = stored;
 }
+
+/** Waits until no answer is outstanding. */
+export const settled = () => until(() => expect(queryClient.isFetching()).toBe(0));
+
+/** Waits for a round trip over the app's socket. */
+export const connected = () => until(() => realtime.emit('join', 'none'));
 
 const toUrl = (link: string): string => link.replace(/^\//, 'nahstelle://');
 

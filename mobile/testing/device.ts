@@ -8,11 +8,13 @@ export interface PickedFile {
 }
 
 const newDevice = () => ({
-  hasMapsKey: true,
   /** Where the phone is, or why it does not say. */
   position: 'denied' as Geo | 'denied' | 'never',
   /** What the user takes from the next picker. Without it, they cancel. */
   pick: undefined as PickedFile | undefined,
+  savedPhotos: [] as { format: string; width: number; height: number }[],
+  /** Whether Android has an app that shows the file. */
+  hasViewer: true,
   keychain: new Map<string, string>(),
   storage: new Map<string, string>(),
   /** By URI. */

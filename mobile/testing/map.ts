@@ -1,6 +1,12 @@
+import { EARTH_RADIUS_KM, type Geo } from '@nahstelle/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Region } from 'react-native-maps';
 import { until } from './user';
+
+export const northOf = ({ lat, lng }: Geo, km: number): Geo => ({
+  lat: lat + (km / EARTH_RADIUS_KM) * (180 / Math.PI),
+  lng,
+});
 
 /** Nothing is laid out in Jest, and the Job Map waits for its size. */
 export async function layOutMap(): Promise<void> {

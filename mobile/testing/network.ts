@@ -5,6 +5,7 @@ export type Network = Awaited<ReturnType<typeof startNetwork>>;
 /** The phone's way to the server: a relay on loopback that a test can cut. */
 export async function startNetwork(serverUrl: string) {
   const links = new Map<Socket, Socket>();
+  const webSockets = new WeakSet<Socket>();
   let online = true;
 
   const relay = createServer((phone) => {
@@ -12,6 +13,7 @@ export async function startNetwork(serverUrl: string) {
     const server = connect(Number(new URL(serverUrl).port), '127.0.0.1');
     links.set(phone, server);
     phone.pipe(server).pipe(phone);
+    phone.once('data', (head) => /^upgrade: websocket/im.test(String(head)) && webSockets.add(phone));
     server.on('error', () => phone.destroy());
     phone.on('error', () => phone.destroy());
     phone.on('close', () => links.delete(phone) && server.destroy());
@@ -28,9 +30,9 @@ export async function startNetwork(serverUrl: string) {
       online = false;
       cut();
     },
-    /** The open connections carry nothing more, but neither end is told. New ones work. */
+    /** The open WebSocket carries nothing more, but neither end is told. A new one works. */
     stall(): void {
-      links.forEach((server, phone) => [phone, server].forEach((end) => end.unpipe().resume()));
+      for (const ends of links) if (webSockets.has(ends[0])) ends.forEach((end) => end.unpipe().resume());
     },
     stop(): Promise<unknown> {
       cut();

@@ -19,12 +19,7 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
-  const extra = {
-    apiUrl: (globalThis as any).backend.network.url,
-    get hasMapsKey() {
-      return require('./device').device.hasMapsKey;
-    },
-  };
+  const extra = { apiUrl: (globalThis as any).backend.network.url, hasMapsKey: true };
   const build = { executionEnvironment: 'bare', expoConfig: { scheme: 'nahstelle', extra } };
   return { ...actual, __esModule: true, default: { ...actual.default, ...build } };
 });
@@ -59,6 +54,10 @@ timeoutManager.setTimeoutProvider({
   clearTimeout,
   clearInterval,
 });
+
+// React's development build takes a stack trace and the time for every element, and the preset records each such call.
+Error.stackTraceLimit = 12;
+performance.now = Date.now;
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -10,6 +10,9 @@ type Name = string | RegExp;
 /** A text of the app, in its present language. */
 export const t: Texts['t'] = (key, values) => textsFor(currentLocale()).t(key, values);
 
+/** For a card or a button whose name goes on after `text`. */
+export const startingWith = (text: string): RegExp => new RegExp(`^${text.replace(/[^\w\s]/g, '\\$&')}`);
+
 /** What can be reached now: an open dialog, else the screen. */
 export const front = () => within(screen.UNSAFE_queryAllByType(Modal).at(-1) ?? screen.root);
 

@@ -24,6 +24,15 @@ class File {
   constructor(...parts: Place[]) {
     this.uri = uriOf(parts);
   }
+  get contentUri(): string {
+    return this.uri.replace('file:', 'content:');
+  }
+  get exists(): boolean {
+    return device.files.has(this.uri);
+  }
+  delete(): void {
+    device.files.delete(this.uri);
+  }
   static async downloadFileAsync(url: string, target: File, { headers }: RequestInit): Promise<File> {
     const response = await fetch(url, { headers });
     if (!response.ok) throw new Error(`Unable to download a file: response has status ${response.status}`);
@@ -34,15 +43,26 @@ class File {
 
 export const fileSystem = { Directory, File, Paths: { cache: new Directory('file:///cache') } };
 
+function handOver(uri: string, mimeType: string): void {
+  device.shared.push({ uri, mimeType, bytes: Buffer.from(device.files.get(uri.replace('content:', 'file:'))!) });
+}
+
 export const sharing = {
-  async shareAsync(uri: string, { mimeType }: { mimeType?: string }) {
-    device.shared.push({ uri, mimeType, bytes: Buffer.from(device.files.get(uri)!) });
+  shareAsync: async (uri: string, { mimeType }: { mimeType: string }) => handOver(uri, mimeType),
+};
+
+export const intentLauncher = {
+  async startActivityAsync(_action: string, { data, type }: { data: string; type: string }) {
+    if (!device.hasViewer) throw new Error('No Activity found to handle Intent');
+    handOver(data, type);
   },
 };
 
+const PHOTO_SIZE = { width: 800, height: 600 };
+
 async function pick(folder: string) {
   if (!device.pick) return { canceled: true, assets: null };
-  const { name, bytes, size = { width: 800, height: 600 } } = device.pick;
+  const { name, bytes, size = PHOTO_SIZE } = device.pick;
   const uri = `file:///cache/${folder}/${encodeURIComponent(name)}`;
   device.files.set(uri, bytes);
   return { canceled: false, assets: [{ uri, name, fileName: name, size: bytes.length, ...size }] };
@@ -51,18 +71,34 @@ async function pick(folder: string) {
 export const documentPicker = { getDocumentAsync: () => pick('DocumentPicker') };
 export const imagePicker = { launchImageLibraryAsync: () => pick('ImagePicker') };
 
-/** Leaves the bytes as they are. */
-export const imageManipulator = {
-  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
-  ImageManipulator: {
-    manipulate: (uri: string) => ({ resize() {}, renderAsync: async () => ({ saveAsync: async () => ({ uri }) }) }),
-  },
-};
+/** Records the size and format that it is asked for, and leaves the bytes as they are. */
+function manipulate(source: string) {
+  let { width, height } = device.pick?.size ?? PHOTO_SIZE;
+  const saveAsync = async ({ format }: { format: string }) => {
+    const uri = `file:///cache/ImageManipulator/${device.savedPhotos.push({ format, width, height })}.${format}`;
+    device.files.set(uri, device.files.get(source)!);
+    return { uri };
+  };
+  return {
+    resize(to: { width?: number; height?: number }) {
+      const scale = to.width ? to.width / width : to.height! / height;
+      [width, height] = [Math.round(width * scale), Math.round(height * scale)];
+    },
+    renderAsync: async () => ({ saveAsync, release() {} }),
+    release() {},
+  };
+}
 
-/** Like React Native's, it reads a `{ uri, name, type }` part from the phone's files. */
+export const imageManipulator = { SaveFormat: { JPEG: 'jpeg', PNG: 'png' }, ImageManipulator: { manipulate } };
+
+/** Like React Native's, it reads a `{ uri, name, type }` part from the phone's files, and percent-encodes its name. */
 export class PhoneFormData extends FormData {
   append(field: string, value: any, ...fileName: string[]): void {
     if (!value.uri) return super.append(field, value, ...fileName);
-    super.append(field, new Blob([new Uint8Array(device.files.get(value.uri)!)], { type: value.type }), value.name);
+    super.append(
+      field,
+      new Blob([new Uint8Array(device.files.get(value.uri)!)], { type: value.type }),
+      encodeURIComponent(value.name)
+    );
   }
 }

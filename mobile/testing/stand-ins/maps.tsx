@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useImperativeHandle, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 export const PROVIDER_GOOGLE = 'google';
@@ -25,9 +25,10 @@ export default function MapView({ ref, initialRegion, ...props }: any) {
   return <View {...props} testID="map" region={camera.region} onPan={(change: object) => move(change, true)} />;
 }
 
+/** Its calls are its renders, and each time that it is put on the map it gets a new `nativeID`. */
 export const Marker = jest.fn(function Marker({ ref, ...props }: any) {
   useImperativeHandle(ref, () => ({ redraw() {} }));
-  return <Pressable {...props} testID="marker" />;
+  return <Pressable {...props} testID="marker" nativeID={useId()} />;
 });
 
 export const Circle = (props: object) => <View {...props} testID="circle" />;
