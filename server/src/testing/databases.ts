@@ -11,11 +11,25 @@ import { runServer, type TestServer } from './running';
 /** A new folder that is deleted after the run. */
 export const scratchFolder = (): string => mkdtempSync(join(inject('scratchRoot'), 'folder-'));
 
+/** Emptying an embedded database for the worker's next test file is much faster than starting another. */
+const spare: Database[] = [];
+
+async function emptyForReuse(database: Database): Promise<void> {
+  // `saved` is a checkpoint's.
+  await database.pglite!.exec('reset all; drop schema if exists saved cascade');
+  await database.pglite!.exec(`do $$ begin execute (
+    select 'truncate ' || string_agg(quote_ident(tablename), ', ') || ' restart identity'
+    from pg_tables where schemaname = 'public' and tablename <> 'migrations'); end $$`);
+  spare.push(database);
+}
+
 /** An empty, migrated database: PostgreSQL if TEST_DATABASE_URL is set, else the embedded one in memory. */
 export async function openTestDatabase(): Promise<Database & { url: string }> {
   const template = inject('databaseTemplate');
-  if (!onPostgres)
-    return { ...(await openEmbedded({ loadDataDir: new Blob([readFileSync(template)]) })), url: 'memory' };
+  if (!onPostgres) {
+    const database = spare.pop() ?? (await openEmbedded({ loadDataDir: new Blob([readFileSync(template)]) }));
+    return { ...database, url: 'memory', close: () => emptyForReuse(database) };
+  }
   const url = await createPostgresDatabase(template);
   return { ...(await openDatabase({ databaseUrl: url, dataDir: '', databaseConnections: 10 })), url };
 }
