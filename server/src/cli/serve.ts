@@ -5,6 +5,20 @@ import { outboxFolder } from '../platform/mail';
 import { checkFitToServe, readSettings, type Mode } from '../platform/settings';
 import { databaseName, migrated, withDatabase } from './open';
 
+/** The end of an npm script, or of `npx nahstelle`, that waits for this server. */
+const AWAITED_BY_NPM = /^"?nahstelle"?$|(nahstelle|cli\.js) (demo|serve)$/;
+const parent = process.ppid;
+
+function askedToStop(): Promise<unknown> {
+  return new Promise((stop) => {
+    // The listeners stay: under npm, one Ctrl-C can arrive twice.
+    process.on('SIGINT', stop).on('SIGTERM', stop);
+    // npm hands SIGTERM to its shell, which ends without passing it on.
+    if (AWAITED_BY_NPM.test(process.env.npm_lifecycle_script ?? ''))
+      setInterval(() => process.ppid === parent || stop('orphaned'), 100).unref();
+  });
+}
+
 async function runUntilStopped(context: Context): Promise<void> {
   const { settings, log } = context;
   // Loaded here, since the other commands need none of it.
@@ -16,8 +30,7 @@ async function runUntilStopped(context: Context): Promise<void> {
     logFailure(log, error, 'uncaught');
     process.exit(1);
   });
-  // The listeners stay: under npm, one Ctrl-C arrives twice.
-  const stopped = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
+  const stopped = askedToStop();
   server.startJobs();
 
   console.log(`Database: ${databaseName(settings)}`);

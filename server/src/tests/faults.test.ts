@@ -1,4 +1,5 @@
 // Faults that hit the built command, run as a process of its own.
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -134,4 +135,14 @@ test('SIGTERM lets a request finish, takes no new one, and ends with 0', async (
   expect((await ended).code).toBe(0);
   expect(existsSync(join(storage.DATA_DIR, 'database.lock'))).toBe(false);
   expect(await inStorage(storage, ({ db }) => db.$count(sql`profiles`, sql`first_name = 'Rechtzeitig'`))).toBe(1);
+});
+
+test.runIf(onPostgres)('SIGTERM to the shell of an npm script stops the server too', async () => {
+  const script = 'true && node server/dist/cli.js serve';
+  const env = { ...storage, PATH: process.env.PATH, PORT: '0', npm_lifecycle_script: script };
+  const shell = spawn(script, { shell: true, env });
+  await once(shell.stdout, 'data');
+  shell.kill();
+  // The output stays open for as long as the server runs.
+  await expect.poll(() => shell.stdout.readableEnded).toBe(true);
 });
