@@ -71,5 +71,20 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
+  {
+    // Node and Chromium have these, so no test would show that Hermes may not.
+    files: ['mobile/**/*.{ts,tsx}', 'contract/src/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale'].map(
+          (property) => ({ object: 'Intl', property })
+        ),
+        { property: 'toSorted' },
+        { object: 'Array', property: 'fromAsync' },
+      ],
+    },
+  },
   { files: tests, rules: { '@typescript-eslint/no-explicit-any': 'off' } }
 );

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
+import { CrashGuard } from '@/components/ui/CrashGuard';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useStartup } from '@/hooks/useStartup';
 import { useTheme } from '@/hooks/useTheme';
@@ -19,7 +20,9 @@ export function App(): ReactNode {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <RootNavigator />
+          <CrashGuard>
+            <RootNavigator />
+          </CrashGuard>
           <ConfirmHost />
           <ToastHost />
         </QueryClientProvider>

@@ -63,6 +63,7 @@ export const sizes = {
   field: 48,
   radius: 12,
   pill: 24,
+  topBar: 70,
   wideFrom: 768,
   page: 1200,
   column: 760,

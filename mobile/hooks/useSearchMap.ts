@@ -1,13 +1,13 @@
 import { distanceKm, type Geo, type Marker } from '@nahstelle/contract';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { clearMapFocus, useMapFocus } from '@/stores/mapFocus';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useMapFocus } from '@/stores/mapFocus';
 import { chooseCentre, type Centre } from '@/stores/search';
-import { boundsAround, coarse, diagonalKm, GERMANY, middleOf, type Bounds } from '@/utils/bounds';
+import { boundsAround, coarse, diagonalKm, GERMANY, middleOf, panToUncover, type Bounds } from '@/utils/bounds';
 import { tapOutcome } from '@/utils/markers';
 
 interface SearchMap {
   /** What the camera should show. It moves whenever this changes. */
-  focus: Bounds;
+  focus: Bounds | Geo;
   viewport: Bounds | undefined;
   onViewportChange: (viewport: Bounds, pannedByUser: boolean) => void;
   onMarkerPress: (members: Marker[]) => void;
@@ -16,14 +16,14 @@ interface SearchMap {
   recentre: () => void;
 }
 
-/** The camera of the Job Map, and what taps and pans on it mean. */
-export function useSearchMap(centre: Centre | undefined, radiusKm: number): SearchMap {
+/** The camera of the Job Map, and what taps and pans on it mean. A selection hides the viewport's lowest `hiddenShare`. */
+export function useSearchMap(centre: Centre | undefined, radiusKm: number, hiddenShare: number): SearchMap {
   const { lat, lng } = centre?.geo ?? {};
   const area = useMemo(
     () => (lat === undefined || lng === undefined ? GERMANY : boundsAround([{ lat, lng }], radiusKm)),
     [lat, lng, radiusKm]
   );
-  const [camera, setCamera] = useState({ area, focus: area, panned: false });
+  const [camera, setCamera] = useState({ area, focus: area as Bounds | Geo, panned: false });
   const [viewport, setViewport] = useState<Bounds>();
   const seen = useRef(area);
 
@@ -32,7 +32,6 @@ export function useSearchMap(centre: Centre | undefined, radiusKm: number): Sear
     const stay = centre?.source === 'map' && camera.panned;
     setCamera({ area, focus: stay ? camera.focus : area, panned: false });
   }
-  useEffect(() => clearMapFocus, [area]);
 
   const onViewportChange = useCallback((next: Bounds, pannedByUser: boolean) => {
     seen.current = next;
@@ -40,11 +39,18 @@ export function useSearchMap(centre: Centre | undefined, radiusKm: number): Sear
     if (pannedByUser) setCamera((current) => ({ ...current, panned: true }));
   }, []);
 
-  const onMarkerPress = useCallback((members: Marker[]) => {
-    const outcome = tapOutcome(members, seen.current);
-    if ('zoomTo' in outcome) setCamera((current) => ({ ...current, focus: outcome.zoomTo }));
-    else useMapFocus.setState({ stack: null, selected: null, ...outcome });
-  }, []);
+  const onMarkerPress = useCallback(
+    (members: Marker[]) => {
+      const outcome = tapOutcome(members, seen.current);
+      const zooms = 'zoomTo' in outcome;
+      if (!zooms) useMapFocus.setState({ stack: null, selected: null, ...outcome });
+      const focus = zooms
+        ? outcome.zoomTo
+        : panToUncover(middleOf(boundsAround(members, 0)), seen.current, hiddenShare);
+      if (focus) setCamera((current) => ({ ...current, focus }));
+    },
+    [hiddenShare]
+  );
 
   const middle: Geo | undefined = viewport && middleOf(viewport);
   const away =

@@ -4,23 +4,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useIsWide, useTheme } from '@/hooks/useTheme';
-import { ApplicationScreen } from '@/screens/applications/ApplicationScreen';
-import { ApplyScreen } from '@/screens/applications/ApplyScreen';
-import { ReviewScreen } from '@/screens/applications/ReviewScreen';
 import { LinkScreen } from '@/screens/auth/LinkScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
-import { ChatScreen } from '@/screens/chat/ChatScreen';
 import { CompanyScreen } from '@/screens/companies/CompanyScreen';
-import { InvitationScreen } from '@/screens/companies/InvitationScreen';
 import { NotFoundScreen } from '@/screens/home/NotFoundScreen';
-import { OwnPostingsScreen } from '@/screens/postings/OwnPostingsScreen';
-import { PostingEditorScreen } from '@/screens/postings/PostingEditorScreen';
 import { PostingScreen } from '@/screens/postings/PostingScreen';
-import { SavedScreen } from '@/screens/postings/SavedScreen';
-import { CreditsScreen } from '@/screens/settings/CreditsScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { InquiriesScreen } from '@/screens/talent/InquiriesScreen';
 import { showNotice } from '@/services/toast';
+import { deferred } from './deferred';
 import { forRoles } from './forRoles';
 import { isShowing, navigationRef, openNotice } from './go';
 import { linking } from './linking';
@@ -30,13 +20,16 @@ import { TopBar } from './TopBar';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-const Saved = forRoles({ candidate: SavedScreen });
-const Apply = forRoles({ candidate: ApplyScreen });
-const Application = forRoles({ candidate: ApplicationScreen, recruiter: ReviewScreen });
-const OwnPostings = forRoles({ recruiter: OwnPostingsScreen });
-const PostingEditor = forRoles({ recruiter: PostingEditorScreen });
-const Inquiries = forRoles({ candidate: InquiriesScreen, recruiter: InquiriesScreen });
-const Chat = forRoles({ candidate: ChatScreen, recruiter: ChatScreen });
+const Saved = forRoles({ candidate: deferred('SavedScreen') });
+const Apply = forRoles({ candidate: deferred('ApplyScreen') });
+const Application = forRoles({ candidate: deferred('ApplicationScreen'), recruiter: deferred('ReviewScreen') });
+const OwnPostings = forRoles({ recruiter: deferred('OwnPostingsScreen') });
+const PostingEditor = forRoles({ recruiter: deferred('PostingEditorScreen') });
+const Inquiries = forRoles({ candidate: deferred('InquiriesScreen'), recruiter: deferred('InquiriesScreen') });
+const Chat = forRoles({ candidate: deferred('ChatScreen'), recruiter: deferred('ChatScreen') });
+const Invitation = deferred('InvitationScreen');
+const Settings = deferred('SettingsScreen');
+const Credits = deferred('CreditsScreen');
 
 function announce(notice: Notice): void {
   if (!isShowing(notice)) showNotice(notice.title, notice.body, () => openNotice(notice));
@@ -77,7 +70,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Link" component={LinkScreen} />
-        <Stack.Screen name="Invitation" component={InvitationScreen} />
+        <Stack.Screen name="Invitation" component={Invitation} />
         <Stack.Screen name="Posting" component={PostingScreen} />
         <Stack.Screen name="Company" component={CompanyScreen} />
         <Stack.Screen name="Saved" component={Saved} />
@@ -88,8 +81,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="EditPosting" component={PostingEditor} />
         <Stack.Screen name="Inquiries" component={Inquiries} />
         <Stack.Screen name="Chat" component={Chat} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="Settings" component={Settings} />
+        <Stack.Screen name="Credits" component={Credits} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -2,17 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { useIsWide } from '@/hooks/useTheme';
-import { MyApplicationsScreen } from '@/screens/applications/MyApplicationsScreen';
-import { PipelineScreen } from '@/screens/applications/PipelineScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
-import { ChatsScreen } from '@/screens/chat/ChatsScreen';
-import { OwnCompanyScreen } from '@/screens/companies/OwnCompanyScreen';
-import { CandidateHomeScreen } from '@/screens/home/CandidateHomeScreen';
-import { DashboardScreen } from '@/screens/home/DashboardScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
-import { ProfileScreen } from '@/screens/profile/ProfileScreen';
-import { TalentScreen } from '@/screens/talent/TalentScreen';
 import { BottomBar } from './BottomBar';
+import { deferred } from './deferred';
 import { forRoles } from './forRoles';
 import type { TabParams } from './routes';
 
@@ -21,12 +14,16 @@ enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const Home = forRoles({ guest: WelcomeScreen, candidate: CandidateHomeScreen, recruiter: DashboardScreen });
-const Applications = forRoles({ candidate: MyApplicationsScreen, recruiter: PipelineScreen });
-const Talent = forRoles({ recruiter: TalentScreen });
-const Chats = forRoles({ candidate: ChatsScreen, recruiter: ChatsScreen });
-const Profile = forRoles({ candidate: ProfileScreen });
-const OwnCompany = forRoles({ recruiter: OwnCompanyScreen });
+const Home = forRoles({
+  guest: WelcomeScreen,
+  candidate: deferred('CandidateHomeScreen'),
+  recruiter: deferred('DashboardScreen'),
+});
+const Applications = forRoles({ candidate: deferred('MyApplicationsScreen'), recruiter: deferred('PipelineScreen') });
+const Talent = forRoles({ recruiter: deferred('TalentScreen') });
+const Chats = forRoles({ candidate: deferred('ChatsScreen'), recruiter: deferred('ChatsScreen') });
+const Profile = forRoles({ candidate: deferred('ProfileScreen') });
+const OwnCompany = forRoles({ recruiter: deferred('OwnCompanyScreen') });
 
 export function TabNavigator(): ReactNode {
   const wide = useIsWide();

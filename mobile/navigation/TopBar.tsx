@@ -62,7 +62,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    minHeight: 69,
+    minHeight: sizes.topBar - 1,
     paddingHorizontal: 12,
     paddingTop: 3,
     borderBottomWidth: 3,

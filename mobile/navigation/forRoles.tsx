@@ -6,11 +6,13 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState, Loading } from '@/components/ui/States';
 import { useAccount } from '@/hooks/account';
 import { useText } from '@/hooks/useText';
-import { NewCompanyScreen } from '@/screens/companies/NewCompanyScreen';
 import { useRole, useUserId } from '@/stores/session';
+import { deferred } from './deferred';
 import { go } from './go';
 
 type ScreensByRole<Props> = Partial<Record<Role | 'guest', ComponentType<Props>>>;
+
+const NewCompanyScreen = deferred('NewCompanyScreen');
 
 function RequireCompany({ children }: { children: ReactNode }): ReactNode {
   const account = useAccount();

@@ -1,12 +1,14 @@
 import { APP_SCHEME } from '@nahstelle/contract';
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { serverUrl } from '@/constants/config';
 import type { StackParams } from './routes';
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL('/'), `${APP_SCHEME}://`, serverUrl],
+  // React Navigation's own gives up after 150 ms, which loses the link on a slow phone's cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -36,3 +36,11 @@ export function snapOutwards([west, south, east, north]: Bounds): Bounds {
 export function coarse({ lat, lng }: Geo): Geo {
   return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
 }
+
+/** Where to pan so that a point stays in sight when the viewport's lowest `share` is covered. Undefined if it does. */
+export function panToUncover({ lat }: Geo, viewport: Bounds, share: number): Geo | undefined {
+  const [, south, , north] = viewport;
+  const height = north - south;
+  if (!share || lat > south + (share + 0.08) * height) return undefined;
+  return { ...middleOf(viewport), lat: lat - (share / 2) * height };
+}

@@ -4,6 +4,9 @@ import { limits } from '../limits';
 import { readDecimal, readEuros, readMonth, readPostcode } from '../rules/typed';
 import type { Fault } from '../texts/faults';
 
+// A browser's content policy forbids compiled parsers, and would report zod's attempt.
+z.config({ jitless: 'document' in globalThis });
+
 export const fault = (name: Fault): { error: Fault } => ({ error: name });
 
 /** Free text. PostgreSQL can hold neither NUL nor half a surrogate pair. */

@@ -1,4 +1,6 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
+import { Layer } from '@/components/ui/Layout';
+import { useDebounced } from '@/hooks/useDebounced';
 import { useHasSelection } from '@/stores/mapFocus';
 import { ResultsPane } from './ResultsPane';
 import type { ResultsSheetProps } from './ResultsSheet';
@@ -15,18 +17,30 @@ function FixedSheet({ mapHeight, ...results }: ResultsSheetProps): ReactNode {
   );
 }
 
-const DraggableSheet = lazy(() =>
+const DraggableSheet = lazy<ComponentType<ResultsSheetProps>>(() =>
   import('./ResultsSheet').then(
     ({ ResultsSheet }) => ({ default: ResultsSheet }),
-    () => ({ default: FixedSheet })
+    () => ({ default: () => null })
   )
 );
 
-/** The gesture and animation libraries are a quarter of the app's script, so the map does not wait for them. */
+const AFTER_MARKERS_MS = 1000;
+
+/**
+ * The gesture and animation libraries are a quarter of the app's script, so the map does not wait for them. The fixed
+ * sheet stands in until the real one has taken its place.
+ */
 export function MapSheet(props: ResultsSheetProps): ReactNode {
+  const wanted = useDebounced(props.enabled, AFTER_MARKERS_MS, false);
+  const [settled, setSettled] = useState(false);
   return (
-    <Suspense fallback={<FixedSheet {...props} />}>
-      <DraggableSheet {...props} />
-    </Suspense>
+    <>
+      {!settled && <FixedSheet {...props} />}
+      <Layer hidden={!settled}>
+        <Suspense>
+          {(wanted || settled) && <DraggableSheet {...props} onSettle={settled ? undefined : () => setSettled(true)} />}
+        </Suspense>
+      </Layer>
+    </>
   );
 }

@@ -13,9 +13,11 @@ export interface ResultsSheetProps {
   enabled: boolean;
   mapHeight: number;
   action: ReactNode;
+  /** While this is given the sheet stays empty. It is called once the sheet is in its place. */
+  onSettle?: () => void;
 }
 
-export function ResultsSheet({ mapHeight, ...results }: ResultsSheetProps): ReactNode {
+export function ResultsSheet({ mapHeight, onSettle, ...results }: ResultsSheetProps): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   const ScrollComponent = useBottomSheetScrollableCreator();
   const selecting = useHasSelection();
@@ -36,11 +38,12 @@ export function ResultsSheet({ mapHeight, ...results }: ResultsSheetProps): Reac
   );
 
   return (
-    <GestureHandlerRootView pointerEvents="box-none" style={[StyleSheet.absoluteFill, { zIndex: 2 }]}>
+    <GestureHandlerRootView testID="sheet" pointerEvents="box-none" style={[StyleSheet.absoluteFill, { zIndex: 2 }]}>
       <BottomSheet
         ref={sheet}
         index={firstIndex}
         snapPoints={snapPoints}
+        onChange={onSettle}
         enableDynamicSizing={false}
         animateOnMount={false}
         accessible={false}
@@ -49,7 +52,7 @@ export function ResultsSheet({ mapHeight, ...results }: ResultsSheetProps): Reac
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}
       >
-        <ResultsPane {...results} sortable={false} ScrollComponent={ScrollComponent} />
+        {!onSettle && <ResultsPane {...results} sortable={false} ScrollComponent={ScrollComponent} />}
       </BottomSheet>
     </GestureHandlerRootView>
   );

@@ -1,5 +1,5 @@
 import type { SearchParams } from '@nahstelle/contract';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -11,6 +11,7 @@ import { clearMapFocus } from '@/stores/mapFocus';
 import { chooseCentre, useSearchStore, type Centre } from '@/stores/search';
 import { MapCanvas } from './MapCanvas';
 import { MarksContext } from './MarkerFace';
+import { raisedHeight, restingHeight } from './sheetParts';
 import { TypeChips } from './TypeChips';
 
 const CHIPS_HEIGHT = 52;
@@ -20,8 +21,8 @@ interface SearchMapProps {
   enabled: boolean;
   centre: Centre | undefined;
   hasHome: boolean;
-  /** The height that the sheet covers. */
-  bottom: number;
+  /** Given when a sheet lies on the map. */
+  mapHeight?: number;
 }
 
 /** The map with its markers and the controls that float on it. */
@@ -30,11 +31,18 @@ export const SearchMap = memo(function SearchMap({
   enabled,
   centre,
   hasHome,
-  bottom,
+  mapHeight,
 }: SearchMapProps): ReactNode {
   const { t } = useText();
   const radiusKm = useSearchStore(({ filters }) => filters.radiusKm);
-  const { focus, viewport, onViewportChange, onMarkerPress, searchHere, recentre } = useSearchMap(centre, radiusKm);
+  const bottom = restingHeight(mapHeight ?? 0);
+  const hiddenShare = mapHeight ? (raisedHeight(mapHeight) - bottom) / (mapHeight - CHIPS_HEIGHT - bottom) : 0;
+  const { focus, viewport, onViewportChange, onMarkerPress, searchHere, recentre } = useSearchMap(
+    centre,
+    radiusKm,
+    hiddenShare
+  );
+  useEffect(() => clearMapFocus, [query]);
   const markers = useMarkers(query, viewport, { enabled });
   const geo = centre?.geo;
   const circle = useMemo(() => geo && { centre: geo, radiusKm }, [geo, radiusKm]);

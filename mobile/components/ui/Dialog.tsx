@@ -24,6 +24,7 @@ export function Dialog({ title, onClose, footer, tall, children }: DialogProps):
   const { t } = useText();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
+  // Not animated: iOS lets one dialog replace another only then.
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView

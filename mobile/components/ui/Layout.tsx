@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { sizes } from '@/constants/theme';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
 import { Text } from './Text';
@@ -89,6 +89,23 @@ export function Card({
 }: ViewProps & { gap?: number; onPress?: () => void }): ReactNode {
   const look = [useStyles().card, { gap }, style];
   return onPress ? <Touchable style={look} onPress={onPress} {...props} /> : <View style={look} {...props} />;
+}
+
+/** A browser also needs `visibility`, to take the content out of the keyboard's reach. */
+const unseen = { opacity: 0, ...Platform.select({ web: { visibility: 'hidden' } }) };
+
+/** Fills its parent. While `hidden` it stays laid out, so a map keeps its camera and a list its scroll position. */
+export function Layer({ hidden, children }: { hidden: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={hidden}
+      pointerEvents={hidden ? 'none' : 'box-none'}
+      style={[StyleSheet.absoluteFill, hidden && unseen]}
+    >
+      {children}
+    </View>
+  );
 }
 
 export function Divider(): ReactNode {

@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroll } from '@/components/form/FormScroll';
 import { sizes } from '@/constants/theme';
 import { useFrame } from '@/hooks/useFrame';
@@ -42,6 +43,7 @@ export function Screen({
   const styles = useStyles();
   const { t } = useText();
   const { wide, isTab, top, bottom } = useFrame(title);
+  const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
   const scroller = useRef<ScrollView>(null);
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [scrollsUpOn]);
@@ -58,7 +60,12 @@ export function Screen({
   );
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" keyboardVerticalOffset={wide ? 70 : 0} style={styles.page}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      keyboardVerticalOffset={wide ? sizes.topBar + insets.top : 0}
+      style={styles.page}
+    >
       {!(isTab && wide) && (
         <View style={[!wide && styles.header, { paddingTop: top }]}>
           <Row style={[centred, styles.headerRow, wide && { paddingTop: 16 }]}>

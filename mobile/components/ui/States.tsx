@@ -40,7 +40,7 @@ export function EmptyState({
 }
 
 /** Stands in for data that is not there: skeletons, or what went wrong with a way to try again. */
-export function Loading({ of, cards }: { of: Source<unknown>; cards?: number }): ReactNode {
+export function Loading({ of, cards }: { of: Pick<Source<unknown>, 'error' | 'refetch'>; cards?: number }): ReactNode {
   const { t } = useText();
   if (!of.error) return <Skeleton cards={cards} />;
   return (

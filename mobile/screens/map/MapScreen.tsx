@@ -1,15 +1,14 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { MapSheet } from '@/components/map/MapSheet';
 import { Results } from '@/components/map/Results';
 import { ResultsPane } from '@/components/map/ResultsPane';
 import { SearchBar } from '@/components/map/SearchBar';
 import { SearchMap } from '@/components/map/SearchMap';
-import { restingHeight } from '@/components/map/sheetParts';
 import { TypeChips } from '@/components/map/TypeChips';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Layout';
+import { Column, Layer } from '@/components/ui/Layout';
 import { mapAvailable } from '@/constants/config';
 import { sizes } from '@/constants/theme';
 import { useSearchCentre } from '@/hooks/places';
@@ -50,7 +49,7 @@ export function MapScreen(): ReactNode {
           </View>
           <ResultsPane {...search} sortable />
         </View>
-        <SearchMap {...search} centre={where.centre} hasHome={where.hasHome} bottom={0} />
+        <SearchMap {...search} centre={where.centre} hasHome={where.hasHome} />
       </View>
     );
   }
@@ -66,10 +65,10 @@ export function MapScreen(): ReactNode {
         onLayout={({ nativeEvent }) => setHeight((known) => nativeEvent.layout.height || known)}
       >
         {mapAvailable && height > 0 && (
-          <View style={[StyleSheet.absoluteFill, listShown && { display: 'none' }]}>
-            <SearchMap {...search} centre={where.centre} hasHome={where.hasHome} bottom={restingHeight(height)} />
+          <Layer hidden={listShown}>
+            <SearchMap {...search} centre={where.centre} hasHome={where.hasHome} mapHeight={height} />
             <MapSheet {...search} mapHeight={height} action={toList} />
-          </View>
+          </Layer>
         )}
         {(listShown || !mapAvailable) && (
           <>

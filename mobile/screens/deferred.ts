@@ -1,0 +1,21 @@
+// The screens that nobody needs on the way to the map, a posting or its company.
+export { ApplicationScreen } from './applications/ApplicationScreen';
+export { ApplyScreen } from './applications/ApplyScreen';
+export { MyApplicationsScreen } from './applications/MyApplicationsScreen';
+export { PipelineScreen } from './applications/PipelineScreen';
+export { ReviewScreen } from './applications/ReviewScreen';
+export { ChatScreen } from './chat/ChatScreen';
+export { ChatsScreen } from './chat/ChatsScreen';
+export { InvitationScreen } from './companies/InvitationScreen';
+export { NewCompanyScreen } from './companies/NewCompanyScreen';
+export { OwnCompanyScreen } from './companies/OwnCompanyScreen';
+export { CandidateHomeScreen } from './home/CandidateHomeScreen';
+export { DashboardScreen } from './home/DashboardScreen';
+export { OwnPostingsScreen } from './postings/OwnPostingsScreen';
+export { PostingEditorScreen } from './postings/PostingEditorScreen';
+export { SavedScreen } from './postings/SavedScreen';
+export { ProfileScreen } from './profile/ProfileScreen';
+export { CreditsScreen } from './settings/CreditsScreen';
+export { SettingsScreen } from './settings/SettingsScreen';
+export { InquiriesScreen } from './talent/InquiriesScreen';
+export { TalentScreen } from './talent/TalentScreen';
