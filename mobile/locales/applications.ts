@@ -16,7 +16,6 @@ export const application = {
   turn_candidate_company: ["Company's turn", 'Firma ist dran'],
   turn_recruiter_company: ['Your turn', 'Sie sind dran'],
   turn_recruiter_candidate: ["Candidate's turn", 'Antwort offen'],
-  endedOn: ['On %{date}', 'Am %{date}'],
   olderNews: ['Show older', 'Ältere anzeigen'],
   decided: [
     { one: '1 application has been decided', other: '%{count} applications have been decided' },

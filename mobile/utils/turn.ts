@@ -30,11 +30,18 @@ export function turnLook(application: ApplicationSummary, role: Role): Look {
   return { tone: silent ? 'warning' : mine ? 'accent' : 'quiet', icon: mine ? 'hand-right-outline' : 'time-outline' };
 }
 
-export function turnText({ turn, turnSince }: ApplicationSummary, role: Role, texts: Texts): string {
-  if (turn === 'nobody') return texts.t('application.endedOn', { date: texts.format.date(turnSince) });
-  if (turn === 'both') return texts.t('todo.attend_interview');
-  return joined(texts.t(`application.turn_${role}_${turn}`), sinceText(turnSince, texts));
+/** Whose turn it is, and since when. */
+export function turnParts(
+  { turn, turnSince }: ApplicationSummary,
+  role: Role,
+  texts: Texts
+): [whose: string, since?: string] {
+  if (turn === 'nobody') return [texts.t('application.closed'), texts.format.date(turnSince)];
+  if (turn === 'both') return [texts.t('todo.attend_interview')];
+  return [texts.t(`application.turn_${role}_${turn}`), sinceText(turnSince, texts)];
 }
+
+export const turnText = (...about: Parameters<typeof turnParts>): string => joined(...turnParts(...about));
 
 /** The next step in a few words, if it is the reader's. */
 export function todoText(application: ApplicationSummary, role: Role, { t }: Texts): string | undefined {

@@ -28,6 +28,7 @@ export function ApplySteps({ current }: { current: number }): ReactNode {
           <Text
             variant="meta"
             centred
+            maxFontSizeMultiplier={1.15}
             weight={position === current ? 'bold' : 'regular'}
             tone={position === current ? 'text' : 'quiet'}
             style={{ maxWidth: '100%' }}

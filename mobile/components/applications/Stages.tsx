@@ -28,7 +28,7 @@ export function StageBar({ application }: { application: ApplicationSummary }): 
   );
 }
 
-/** The way from submitted to hired, and how far this application has come. */
+/** The way from submitted to hired, and how far this application has come. The chip below says it in large text. */
 export function Stages({ application }: { application: ApplicationSummary }): ReactNode {
   const styles = useStyles();
   const { t, words } = useText();
@@ -57,6 +57,7 @@ export function Stages({ application }: { application: ApplicationSummary }): Re
           <Text
             variant="meta"
             centred
+            maxFontSizeMultiplier={1.1}
             weight={index === reached ? 'bold' : 'regular'}
             tone={index === reached ? 'text' : 'quiet'}
             style={{ maxWidth: '100%' }}

@@ -1,11 +1,11 @@
 import type { ApplicationSummary, Role } from '@nahstelle/contract';
 import type { ReactNode } from 'react';
-import { Icon } from '@/components/ui/Icon';
 import { Card, Column, Divider, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useText } from '@/hooks/useText';
 import { useTheme } from '@/hooks/useTheme';
-import { isMyTurn, turnLook, turnText } from '@/utils/turn';
+import { isMyTurn, turnLook, turnParts } from '@/utils/turn';
+import { LookDot } from './LookDot';
 import { Stages } from './Stages';
 import { StatusChip } from './StatusChip';
 
@@ -22,7 +22,8 @@ export function StatusCard({
   const texts = useText();
   const { t } = texts;
   const { colors } = useTheme();
-  const { tone, icon } = turnLook(application, role);
+  const look = turnLook(application, role);
+  const [whose, since] = turnParts(application, role, texts);
   const name =
     role === 'candidate' ? application.company.name : (application.candidateName ?? t('review.deletedCandidate'));
   return (
@@ -31,11 +32,18 @@ export function StatusCard({
       <Divider />
       <Column gap={8} aria-live="polite" testID="status">
         <Row wrap spread>
-          <Row gap={6}>
-            <Icon name={icon} size={18} color={tone} />
-            <Text weight="bold" tone={tone}>
-              {turnText(application, role, texts)}
-            </Text>
+          <Row gap={10}>
+            <LookDot {...look} />
+            <Column gap={0} style={{ flexShrink: 1 }}>
+              <Text weight="bold" tone={look.tone === 'quiet' ? 'text' : look.tone}>
+                {whose}
+              </Text>
+              {since && (
+                <Text variant="meta" tone="quiet">
+                  {since}
+                </Text>
+              )}
+            </Column>
           </Row>
           <StatusChip status={application.status} />
         </Row>

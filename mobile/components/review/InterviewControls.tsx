@@ -31,6 +31,9 @@ export function InterviewControls({ application }: { application: Application })
     <Section title={t('interview.title')}>
       <Card>
         {agreed && <ConfirmedInterview interview={agreed} />}
+        {!application.interviews.length && (
+          <Fact icon="calendar-outline" label={t('interview.when')} value={t('interview.arranged')} />
+        )}
         {lastWord && <TimelineEntry event={lastWord} />}
         {interview?.state === 'proposed' && (
           <>

@@ -1,5 +1,6 @@
 import { interviewModes, limits, type Application, type InterviewInput } from '@nahstelle/contract';
 import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
@@ -20,8 +21,9 @@ import { CandidatePreview } from './CandidatePreview';
 const LENGTHS = [30, 45, 60, 90];
 
 function slotAfter(previous: Partial<TypedSlot> | undefined): TypedSlot {
-  const day = previous?.day ? addBusinessDays(parseISO(previous.day), 1) : addBusinessDays(new Date(), 3);
-  return { day: lightFormat(day, 'yyyy-MM-dd'), time: previous?.time || '10:00' };
+  const before = parseISO(previous?.day ?? '');
+  const day = isValid(before) ? addBusinessDays(before, 1) : addBusinessDays(new Date(), 3);
+  return { day: lightFormat(day, 'yyyy-MM-dd'), time: previous?.time?.includes(':') ? previous.time : '10:00' };
 }
 
 interface InterviewDialogProps {
