@@ -1,6 +1,8 @@
 import { routePath, routes } from '@nahstelle/contract';
 import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { serverUrl } from '@/constants/config';
 import { call, requestHeaders } from './api';
 
@@ -19,6 +21,8 @@ export interface RemoteFile {
 
 /** A file's name may have 255 bytes, and an umlaut takes up to three. */
 const MAX_NAME_LENGTH = 80;
+/** Android's FLAG_GRANT_READ_URI_PERMISSION. */
+const GRANT_READ = 1;
 
 const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
 
@@ -46,7 +50,12 @@ async function download({ route, id, name }: RemoteFile): Promise<File> {
 export async function openFile(remote: RemoteFile): Promise<void> {
   const { name, type } = remote;
   const file = await download(remote);
-  await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
+  const share = (): Promise<void> => shareAsync(file.uri, { mimeType: type, dialogTitle: name });
+  if (Platform.OS !== 'android') return share();
+  // Android's share sheet lists no viewers or calendars, so it serves only where the phone has none.
+  await startActivityAsync('android.intent.action.VIEW', { data: file.contentUri, type, flags: GRANT_READ }).catch(
+    share
+  );
 }
 
 /** Deletes the copy that a picker has left in the app's cache. */

@@ -11,6 +11,7 @@ jest.mock('expo-secure-store', () => require('./stand-ins/storage').secureStore)
 jest.mock('expo-location', () => require('./stand-ins/location'));
 jest.mock('expo-file-system', () => require('./stand-ins/files').fileSystem);
 jest.mock('expo-sharing', () => require('./stand-ins/files').sharing);
+jest.mock('expo-intent-launcher', () => require('./stand-ins/files').intentLauncher);
 jest.mock('expo-document-picker', () => require('./stand-ins/files').documentPicker);
 jest.mock('expo-image-picker', () => require('./stand-ins/files').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./stand-ins/files').imageManipulator);

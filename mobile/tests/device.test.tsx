@@ -17,6 +17,7 @@ import {
   press,
   see,
   server,
+  settled,
   t,
   until,
 } from '@/testing';
@@ -50,6 +51,20 @@ describe('files', () => {
     expect(photo).toMatchObject({ name: 'IMG_0042.jpg', type: 'image/jpeg' });
     expect(device.savedPhotos).toMatchObject([{ format: 'jpeg', width: 1800, height: 2400 }]);
     expect([...device.files.keys()]).toEqual([photo.uri]);
+  });
+
+  test('Android opens a file in a viewer, or offers to share it if there is none', async () => {
+    const candidate = await newCandidate(server);
+    await openApp('/', { as: candidate });
+    await settled();
+    Platform.OS = 'android';
+    await openFile(resumeOf(candidate));
+    device.hasViewer = false;
+    await openFile(resumeOf(candidate));
+    expect(device.shared).toMatchObject([
+      { uri: expect.stringMatching(/^content:/), mimeType: 'application/pdf', bytes: PDF },
+      { uri: expect.stringMatching(/^file:/), mimeType: 'application/pdf', bytes: PDF },
+    ]);
   });
 
   test('a file that cannot be fetched says why', async () => {

@@ -26,7 +26,6 @@ import {
   until,
 } from '@/testing';
 import { mailed } from '../../server/src/testing/mailbox';
-import { connect } from '../../server/src/testing/socket';
 
 const stored = () => [...device.storage.values()].join();
 const untilStored = (text) => until(() => expect(stored().includes(text)).toBe(true));
@@ -123,23 +122,33 @@ describe('links', () => {
 
 describe('live updates', () => {
   test('after the background, the app fetches what it missed and listens again', async () => {
-    const { recruiter, candidate, id } = await newChat();
-    const socket = await connect(recruiter);
-    const write = (text) => socket.emitWithAck('message:send', { conversationId: id, text });
-    await openApp(`/chats/${id}`, { as: candidate });
+    const { recruiter, candidate, application } = await newApplication(server);
+    const move = (status) => recruiter.ok('moveApplication', { id: application.id, body: { status } });
+    await openApp(`/applications/${application.id}`, { as: candidate });
+    await see(t('timeline.submitted'));
     await connected();
     await settled();
 
     setAppState('background');
     network.stall();
-    await write('Während du weg warst');
+    await move('in_review');
     setAppState('active');
-    await see('Während du weg warst');
-    await connected();
+    await see(t('timeline.in_review'));
     await settled();
-    await write('Und jetzt wieder live');
-    await see('Und jetzt wieder live');
-    socket.close();
+    await move('interview');
+    await see(t('timeline.interview'));
+  });
+
+  test('a message into a socket that is dead without saying so is refused, and not sent by the next one', async () => {
+    const { recruiter, candidate, id } = await newChat();
+    await openApp(`/chats/${id}`, { as: candidate });
+    await fill(t('review.message'), 'Im Tunnel');
+    await connected();
+    network.stall();
+    await press(t('chat.send'));
+    await see('Offline – try again');
+    await connected();
+    expect(await recruiter.all('listMessages', { id })).toEqual([]);
   });
 
   test('PushService raises a notification that opens its application, until its switch is turned off', async () => {
