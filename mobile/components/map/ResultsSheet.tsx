@@ -45,7 +45,6 @@ export function ResultsSheet({ mapHeight, onSettle, ...results }: ResultsSheetPr
         snapPoints={snapPoints}
         onChange={onSettle}
         enableDynamicSizing={false}
-        animateOnMount={false}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}

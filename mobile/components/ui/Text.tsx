@@ -6,9 +6,10 @@ import { useTheme } from '@/hooks/useTheme';
 
 type Weight = keyof typeof fonts;
 
-const variant = (size: number, line: number, weight: Weight): { weight: Weight; size: object } => ({
+const variant = (size: number, line: number, weight: Weight): { size: number; line: number; weight: Weight } => ({
+  size,
+  line,
   weight,
-  size: { fontSize: textSize(size), lineHeight: textSize(line), flexShrink: 1 },
 });
 
 const variants = {
@@ -38,13 +39,14 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
-  const { size, weight: usualWeight } = variants[name];
+  const { size, line, weight: usualWeight } = variants[name];
+  const most = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
   return (
     <NativeText
       android_hyphenationFrequency="normal"
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
-        size,
+        { fontSize: textSize(size, most), lineHeight: textSize(line, most), flexShrink: 1 },
         { color: colors[tone], fontFamily: fonts[weight ?? usualWeight] },
         centred && { textAlign: 'center' },
         style,
