@@ -1,4 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import { errorText, limits } from '@nahstelle/contract';
+import { Linking } from 'react-native';
 import { push } from '@/services/push';
 import {
   advance,
@@ -101,9 +103,11 @@ describe('offline', () => {
 });
 
 describe('links', () => {
-  test("the server's link to a posting opens it from a cold start, with Home below", async () => {
+  test("the server's link to a posting opens it from a slow phone's cold start, with Home below", async () => {
     const { posting } = await newApplication(server);
-    await openApp(`${network.url}/postings/${posting.id}`);
+    const link = `${network.url}/postings/${posting.id}`;
+    jest.mocked(Linking.getInitialURL).mockImplementationOnce(() => setTimeout(600, link));
+    await openApp(link);
     await see(posting.description);
     await press(t('common.back'));
     await control(t('auth.lookAround'));
