@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { createUser } from '../accounts/account';
 import { DAY, HOUR, MINUTE } from '../platform/clock';
+import { spend } from '../platform/rate-limit';
 import { rates } from '../platform/rates';
 import { profiles } from '../profiles/tables';
 import { everything } from '../testing/checkpoint';
@@ -54,6 +55,21 @@ describe('attempts are limited, however many arrive at once', () => {
       const tally = await outcomes(7, () => guest.outcome('requestLink', { body: { email } }));
       expect(tally).toEqual({ 202: 5, '429 rate_limited': 2 });
     }
+  });
+
+  test('one network address cannot work through many accounts', async () => {
+    const requestLink = (email) => guest.outcome('requestLink', { body: { email } });
+    for (const [rate, attempt] of [
+      [rates.failedSignInsOfNetwork, signIn],
+      [rates.linksFromNetwork, requestLink],
+    ]) {
+      clock.advance(HOUR);
+      for (let used = 1; used < rate.max; used++) await spend(server.context, rate, '127.0.0.1');
+      expect(await outcomes(3, (index) => attempt(`fremd${index}@example.org`))).toMatchObject({
+        '429 rate_limited': 2,
+      });
+    }
+    clock.advance(HOUR);
   });
 
   test('fifty inquiries a day', async () => {
