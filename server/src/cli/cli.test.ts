@@ -68,8 +68,11 @@ describe('refuses, and says why,', () => {
     expect(await refusal(['backup', join(DATA_DIR, 'backup.tar.gz')], { DATA_DIR })).toContain('There is no data');
     expect(readdirSync(DATA_DIR)).toEqual([]);
   });
+});
 
-  test('a database from a newer release, and leaves it untouched', async () => {
+// On the embedded database, each of these commands would take seconds to start.
+describe.runIf(onPostgres)('on a database,', () => {
+  test('serve refuses a database from a newer release, and leaves it untouched', async () => {
     const storage = await newStorage();
     const state = async ({ db }) => [
       await db.$count(sql`migrations`),
@@ -84,10 +87,7 @@ describe('refuses, and says why,', () => {
     expect(await refusal(['serve'], storage)).toContain('from a newer release');
     expect(await inStorage(storage, state)).toEqual(before);
   });
-});
 
-// On the embedded database, each of these commands would take seconds to start.
-describe.runIf(onPostgres)('on a database,', () => {
   test('serve refuses sample accounts, a port in use, and an encoding other than UTF8', async () => {
     const storage = await newStorage();
     const PORT = String(await freePort());
