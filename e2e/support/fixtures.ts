@@ -6,6 +6,7 @@ import { openEmbedded } from '../../server/src/platform/database';
 import type { Mode } from '../../server/src/platform/settings';
 import type { Person } from '../../server/src/testing/people';
 import { emptySnapshot, runServer, type TestServer } from '../../server/src/testing/running';
+import { signInAs } from './session';
 
 export { expect };
 
@@ -58,11 +59,7 @@ export const test = base.extend<Fixtures, { snapshot: Blob }>({
       context.on('weberror', (error) => faults.push(String(error.error().stack)));
       context.on('request', (request) => isOurs(request.url()) || faults.push(`Request to ${request.url()}`));
       const page = await context.newPage();
-      if (as) {
-        await page.goto('/api/health');
-        const session = JSON.stringify({ token: as.token, userId: as.id, role: as.role });
-        await page.evaluate((saved) => sessionStorage.setItem('session', saved), session);
-      }
+      if (as) await signInAs(page, as);
       await page.goto(path);
       return page;
     });

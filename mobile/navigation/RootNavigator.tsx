@@ -10,6 +10,7 @@ import { CompanyScreen } from '@/screens/companies/CompanyScreen';
 import { NotFoundScreen } from '@/screens/home/NotFoundScreen';
 import { PostingScreen } from '@/screens/postings/PostingScreen';
 import { showNotice } from '@/services/toast';
+import { coveredScreens } from './coveredScreens';
 import { deferred } from './deferred';
 import { forRoles } from './forRoles';
 import { isShowing, navigationRef, openNotice } from './go';
@@ -66,7 +67,7 @@ export function RootNavigator(): ReactNode {
     >
       <LiveUpdates />
       {wide && <TopBar active={activeTab} />}
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator {...coveredScreens.stack} screenOptions={{ headerShown: false, ...coveredScreens.stackOptions }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Link" component={LinkScreen} />

@@ -1,16 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { useIsWide } from '@/hooks/useTheme';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { BottomBar } from './BottomBar';
+import { coveredScreens } from './coveredScreens';
 import { deferred } from './deferred';
 import { forRoles } from './forRoles';
 import type { TabParams } from './routes';
-
-// Off by default in the browser, where it takes the tabs that are not showing out of the keyboard's reach.
-enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -29,7 +26,7 @@ export function TabNavigator(): ReactNode {
   const wide = useIsWide();
   return (
     <Tab.Navigator
-      detachInactiveScreens
+      {...coveredScreens.tabs}
       backBehavior="history"
       screenOptions={{ headerShown: false }}
       tabBar={({ state }) => !wide && <BottomBar active={state.routes[state.index]?.name} />}

@@ -1,7 +1,7 @@
 import { employmentTypes } from '@nahstelle/contract';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Layout';
 import { useText } from '@/hooks/useText';
 import { changeFilters, useSearchStore } from '@/stores/search';
 import { toggled } from '@/utils/filters';
@@ -10,7 +10,15 @@ export function TypeChips(): ReactNode {
   const { t, words } = useText();
   const types = useSearchStore(({ filters }) => filters.types);
   return (
-    <Row wrap gap={6} role="group" aria-label={t('posting.type')} style={{ rowGap: 0, pointerEvents: 'box-none' }}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      role="group"
+      aria-label={t('posting.type')}
+      style={{ flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' }}
+      contentContainerStyle={{ gap: 6 }}
+    >
       {employmentTypes.map((type) => (
         <Chip
           key={type}
@@ -20,6 +28,6 @@ export function TypeChips(): ReactNode {
           onPress={() => changeFilters({ types: toggled(types, type) })}
         />
       ))}
-    </Row>
+    </ScrollView>
   );
 }

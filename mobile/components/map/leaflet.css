@@ -5,7 +5,9 @@ div.leaflet-container {
 div.leaflet-container .leaflet-bottom {
   bottom: var(--covered, 0);
 }
+div.leaflet-container .leaflet-control-scale-line,
 div.leaflet-container .leaflet-control-attribution {
+  text-shadow: none;
   background: var(--card);
   color: var(--quiet);
   font-size: 10px;

@@ -59,6 +59,7 @@ export function useLeaflet({
         ],
       });
       created.attributionControl.setPrefix(false);
+      L.control.scale({ imperial: false, maxWidth: 64 }).addTo(created);
       setMap(created);
     });
     observer.observe(element);

@@ -44,7 +44,7 @@ const useStyles = themedStyles((colors) => ({
     gap: 6,
     minHeight: 36,
     minWidth: sizes.touch,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: 18,
     borderWidth: 1,
     borderColor: colors.hairline,

@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { sizes } from '@/constants/theme';
 import type { Paged } from '@/hooks/api';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { restoreTabOrder } from '@/utils/tabOrder';
 import { Column } from './Layout';
 import { Skeleton } from './Skeleton';
 import { Loading, StaleNotice } from './States';
@@ -24,6 +25,7 @@ interface PagedListProps<T> {
 
 const keyOf = ({ id }: { id: string }): string => id;
 const NO_POSITION_KEEPING = { disabled: true };
+const inBrowser = Platform.select<object>({ web: { onKeyDown: restoreTabOrder } });
 const GAP = 12;
 const inset = { paddingHorizontal: GAP / 2 };
 const cell = { ...inset, paddingBottom: GAP, flexGrow: 1 };
@@ -43,7 +45,7 @@ export function PagedList<T extends { id: string }>({
   useEffect(() => view.current?.scrollToOffset({ offset: 0, animated: false }), [scrollsUpOn]);
   const renderItem = useCallback(
     ({ item }: { item: T }) => (
-      <View style={cell}>
+      <View style={cell} {...inBrowser}>
         <Item item={item} />
       </View>
     ),

@@ -5,7 +5,7 @@ import { labelFont, paintTile, stretchAt, type BaseMapColors } from './paint';
 
 export type { BaseMapColors } from './paint';
 
-const ATTRIBUTION = '© GeoBasis-DE / BKG · © OpenStreetMap · GeoNames';
+const ATTRIBUTION = '© GeoBasis-DE/BKG, OpenStreetMap, GeoNames';
 
 /** Sharper tiles than this cost more than they show. */
 const MAX_PIXEL_RATIO = 2;
