@@ -1,4 +1,5 @@
 import { fieldFaults } from '@nahstelle/contract';
+import { useEffect } from 'react';
 import {
   get,
   set,
@@ -36,6 +37,20 @@ export function useSchemaForm<Values extends FieldValues, Parsed>(
       return { values: {}, errors };
     },
   });
+
+  // A rule may span fields, so correcting one of them also clears the others' faults.
+  const { subscribe, trigger } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ errors = {}, name, type }) => {
+          const others = Object.keys(errors).filter((path) => path !== name && errors[path]?.type === 'schema');
+          if (type === 'change' && others.length) void trigger(others as Path<Values>[]);
+        },
+      }),
+    [subscribe, trigger]
+  );
 
   const showRefusal = (error: unknown): void => {
     const faults = Object.entries(error instanceof AppError ? error.fields : {});

@@ -126,5 +126,6 @@ export const settings = {
   creditPostcodes: ['Postcodes', 'Postleitzahlen'],
   creditTowns: ['Towns', 'Orte'],
   creditMap: ['Outline map', 'Umrisskarte'],
+  creditLand: ['Roads, rivers and built-up areas', 'Straßen, Flüsse und Siedlungsflächen'],
   creditType: ['Typeface and icons', 'Schrift und Symbole'],
 } satisfies Phrases;

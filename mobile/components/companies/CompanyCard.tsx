@@ -64,8 +64,8 @@ export function CompanyCard({ company, title, label, onPress, highlighted, child
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
-  body: { padding: sizes.gutter, borderRadius: sizes.radius },
+  card: { flexGrow: 1, padding: 0 },
+  body: { flexGrow: 1, padding: sizes.gutter, borderRadius: sizes.radius },
   logoRoom: { width: 56, height: 56 },
   logo: { position: 'absolute', top: sizes.gutter, left: sizes.gutter },
   name: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: -2 },

@@ -43,6 +43,8 @@ export function TextEntry({
           aria-describedby={error || hint ? noteId : undefined}
           accessibilityHint={error ?? hint}
           multiline={lines > 1}
+          // iOS brings a text area above the keyboard only if it does not scroll itself.
+          scrollEnabled={lines > 1 ? false : undefined}
           secureTextEntry={secret && !revealed}
           placeholderTextColor={colors.quiet}
           style={[

@@ -12,7 +12,7 @@ export const OwnPostingCard = memo(function OwnPostingCard({ item }: { item: Own
   const { t } = useText();
   const { id, status, applications, openApplications } = item;
   return (
-    <Card gap={6} onPress={() => go.to('Posting', { id })}>
+    <Card gap={6} style={{ flexGrow: 1 }} onPress={() => go.to('Posting', { id })}>
       <Text variant="cardTitle" numberOfLines={2}>
         {item.title}
       </Text>

@@ -60,7 +60,7 @@ export const PostingCard = memo(function PostingCard({ item, highlighted, atHome
     </>
   );
   return (
-    <View>
+    <View style={styles.frame}>
       {atHome ? (
         <Card gap={4} aria-label={label} onPress={open}>
           <Text variant="cardTitle">{title}</Text>
@@ -86,6 +86,7 @@ export function MeasuredPostingCard({ item, ...card }: PostingCardProps): ReactN
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 1 },
   facts: { rowGap: 2 },
   badges: { marginTop: 4, paddingRight: 30 },
   corner: { position: 'absolute', right: 4, bottom: 6 },

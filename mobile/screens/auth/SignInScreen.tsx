@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { AuthForm } from '@/components/auth/AuthForm';
 import { Screen } from '@/components/ui/Screen';
@@ -12,12 +13,15 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNode {
   const { signUpAs, thenSave } = route.params ?? {};
   const role = useRole();
   const { mutate: setSaved } = useSetSaved();
+  // A mailed link signs in on a screen above this one, which must not be closed from here.
+  const focused = useIsFocused();
 
   useEffect(() => {
-    if (role === 'guest') return;
     if (thenSave && role === 'candidate') setSaved({ id: thenSave, saved: true });
-    go.back();
   }, [role, thenSave, setSaved]);
+  useEffect(() => {
+    if (role !== 'guest' && focused) go.back();
+  }, [role, focused]);
 
   return (
     <Screen width="card">

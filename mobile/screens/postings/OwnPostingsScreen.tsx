@@ -8,6 +8,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { useOwnPostings } from '@/hooks/postings';
+import { useColumns } from '@/hooks/useColumns';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
 
@@ -30,10 +31,12 @@ export function OwnPostingsScreen(): ReactNode {
   return (
     <Screen
       title={t('home.postings')}
+      width="page"
       holdsList
       footer={<Button icon="add" label={t('editor.new')} onPress={() => go.to('NewPosting')} />}
     >
       <PagedList
+        columns={useColumns()}
         list={useOwnPostings({ status })}
         Item={OwnPostingCard}
         header={filter}

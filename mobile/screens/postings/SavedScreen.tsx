@@ -5,6 +5,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { useSavedPostings } from '@/hooks/postings';
+import { useColumns } from '@/hooks/useColumns';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
 
@@ -16,8 +17,8 @@ export function SavedScreen(): ReactNode {
     </EmptyState>
   );
   return (
-    <Screen title={t('posting.savedTitle')} holdsList>
-      <PagedList list={useSavedPostings()} Item={MeasuredPostingCard} empty={empty} />
+    <Screen title={t('posting.savedTitle')} width="page" holdsList>
+      <PagedList columns={useColumns()} list={useSavedPostings()} Item={MeasuredPostingCard} empty={empty} />
     </Screen>
   );
 }

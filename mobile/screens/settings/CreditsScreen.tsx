@@ -7,11 +7,8 @@ import { useText } from '@/hooks/useText';
 const credits = [
   ['mail-outline', 'settings.creditPostcodes', 'OpenGeoDB (public domain); © OpenStreetMap contributors (ODbL 1.0)'],
   ['location-outline', 'settings.creditTowns', 'GeoNames (CC BY 4.0)'],
-  [
-    'map-outline',
-    'settings.creditMap',
-    '© GeoBasis-DE / BKG (dl-de/by-2-0, simplified); Natural Earth (public domain)',
-  ],
+  ['map-outline', 'settings.creditMap', '© GeoBasis-DE / BKG (dl-de/by-2-0, simplified)'],
+  ['globe-outline', 'settings.creditLand', 'Natural Earth (public domain)'],
   ['text-outline', 'settings.creditType', 'Manrope (SIL OFL 1.1); Ionicons (MIT)'],
 ] as const;
 
