@@ -45,7 +45,9 @@ export function useSchemaForm<Values extends FieldValues, Parsed>(
       subscribe({
         formState: { values: true },
         callback: ({ errors = {}, name, type }) => {
-          const others = Object.keys(errors).filter((path) => path !== name && errors[path]?.type === 'schema');
+          const others = Object.entries(errors as FieldErrors).flatMap(([path, fault]) =>
+            path !== name && fault?.type === 'schema' ? path : []
+          );
           if (type === 'change' && others.length) void trigger(others as Path<Values>[]);
         },
       }),

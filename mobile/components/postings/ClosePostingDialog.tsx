@@ -42,7 +42,11 @@ export function ClosePostingDialog({ posting, onClose }: { posting: Posting; onC
             label={t('editor.rejectOpen')}
             hint={t('editor.rejectOpenHint')}
             value={rejecting}
-            onChange={setRejecting}
+            onChange={(next) => {
+              // An emptied note would otherwise be refused while it is out of sight.
+              if (!note?.trim()) form.resetField('rejectionNote');
+              setRejecting(next);
+            }}
           />
         </>
       )}

@@ -63,18 +63,20 @@ export function OwnerStatus({ posting }: { posting: Posting }): ReactNode {
           <Badge {...postingLooks[status]} label={t(`posting.status_${status}`)} />
           <Text tone="quiet">{t(`editor.meaning_${status}`)}</Text>
         </Row>
-        {status !== 'closed' && (
+        {steps.length > 0 && (
           <Row wrap gap={0} style={{ marginHorizontal: -13, marginVertical: -10, maxWidth: undefined, flexShrink: 1 }}>
             {steps.map((step) => (
               <Button key={step.label} kind="plain" {...step} />
             ))}
-            <Button
-              kind="plain"
-              danger
-              label={t('common.close')}
-              fullLabel={t('editor.close')}
-              onPress={() => setClosing(true)}
-            />
+            {status !== 'closed' && (
+              <Button
+                kind="plain"
+                danger
+                label={t('common.close')}
+                fullLabel={t('editor.close')}
+                onPress={() => setClosing(true)}
+              />
+            )}
           </Row>
         )}
       </Row>

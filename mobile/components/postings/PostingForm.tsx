@@ -73,8 +73,8 @@ export function PostingForm({ posting, company, members, sites }: PostingFormPro
         fields: joined(...changedLabels(basis, posting).map((label) => t(label))) || t('editor.pin'),
       })}
     >
-      <Button small label={t('editor.merge')} onPress={() => catchUp(posting, true)} />
-      <Button small kind="outline" label={t('editor.takeTheirs')} onPress={() => catchUp(posting, false)} />
+      <Button small grow label={t('editor.merge')} onPress={() => catchUp(posting, true)} />
+      <Button small grow kind="outline" label={t('editor.takeTheirs')} onPress={() => catchUp(posting, false)} />
     </Banner>
   ) : (
     <>

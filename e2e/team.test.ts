@@ -1,0 +1,71 @@
+import sharp from 'sharp';
+import { mailed, TOKEN } from '../server/src/testing/mailbox';
+import { newApplication, newRecruiter, PASSWORD, publish } from '../server/src/testing/people';
+import { desktop, expect, test } from './support/fixtures';
+import { button, dialog, field, fillIn, pickFile, sendDialog, shown } from './support/forms';
+import { inspect } from './support/inspect';
+
+test('an invited recruiter publishes and removes the first, and nothing is stranded', async ({ server, open }) => {
+  const { recruiter, candidate, application } = await newApplication(server);
+  const martin = await open('/company', { as: recruiter, ...desktop });
+  await button(martin, 'Invite').click();
+  await field(martin, 'E-mail').fill(' Petra@Example.org ');
+  await inspect(martin, 'invite-dialog');
+  await sendDialog(martin, 'Send invitation');
+
+  const link = `/invitation#token=${await mailed(server, 'petra@example.org', TOKEN)}`;
+  const petra = await open(link);
+  await fillIn(petra, { 'First and last name': 'Petra Probe', Password: PASSWORD });
+  await button(petra, 'Create account').click();
+  await field(petra, 'Your role (optional)').fill('Personal');
+  await inspect(petra, 'invitation');
+  await button(petra, 'Join the team').click();
+  await button(petra, 'New posting').click();
+  await fillIn(petra, { Title: 'Bürokraft', Description: 'Angebote und Rechnungen.' });
+  await button(petra, 'Publish').click();
+  await expect(shown(petra, 'On the map, taking applications.')).toBeVisible();
+
+  await button(martin, 'Edit: Petra Probe').click();
+  await dialog(martin).getByRole('switch', { name: 'Admin' }).click();
+  await inspect(martin, 'member-dialog');
+  await sendDialog(martin, 'Save');
+  await inspect(martin, 'own-company');
+
+  await petra.goto(link);
+  await expect(shown(petra, /^This invitation has expired or was already used/)).toBeVisible();
+  await button(petra, 'Go to Home').click();
+  await petra.getByRole('tab', { name: 'Company' }).click();
+  await button(petra, 'Remove: Martin Mustermeister').click();
+  await expect(dialog(petra).getByRole('radio', { name: 'Petra Probe' })).toBeChecked();
+  await inspect(petra, 'remove-dialog');
+  await sendDialog(petra, 'Remove');
+  await expect(button(martin, 'Create company')).toBeVisible();
+
+  await expect(shown(petra, 'Personal · 2 postings')).toBeVisible();
+  await petra.getByRole('tab', { name: 'Applications' }).click();
+  await expect(petra.getByRole('main').getByRole('button', { name: 'Lena Beispiel' })).toBeVisible();
+  const { contactRecruiterId, contact } = await candidate.ok('getPosting', { id: application.postingId });
+  expect(contact.name).toBe('Petra Probe');
+  expect((await candidate.ok('getApplication', { id: application.id })).recruiterId).toBe(contactRecruiterId);
+});
+
+test('a new name, shown as typed, and a new logo reach the postings at once', async ({ server, open }) => {
+  const recruiter = await newRecruiter(server);
+  const { id, title } = await publish(recruiter);
+  const name = '<b>Müller & Söhne</b>';
+  const page = await open(`/postings/${id}`, { as: recruiter, ...desktop });
+  await expect(button(page, 'Company: Musterholz GmbH')).toBeVisible();
+  await page.getByRole('tab', { name: 'Company' }).click();
+  await button(page, 'Edit company').click();
+  await field(page, 'Company name').fill(name);
+  await inspect(page, 'company-dialog');
+  await sendDialog(page, 'Save');
+  const logo = sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } });
+  await pickFile(page, 'Upload logo', { name: 'logo.png', mimeType: 'image/png', buffer: await logo.png().toBuffer() });
+  await expect(button(page, 'Change logo')).toBeVisible();
+
+  await button(page, 'Your postings').click();
+  await shown(page, title).click();
+  await expect(shown(page, name)).toBeVisible();
+  await expect(page.locator('img[src*="/api/logos/"]:visible')).toHaveCount(1);
+});
