@@ -1,6 +1,5 @@
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
-import { readDecimal } from '@nahstelle/contract';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { OperatorError } from '../platform/errors';
 import { contains, encodeGeohash } from './geohash';
@@ -64,7 +63,7 @@ function readRow({ record, info: { lines: line } }: Line, { names }: Header): Fi
   const refusal = (column: Column, cause: string): OperatorError =>
     new OperatorError(`Row ${line}: ${column} ${JSON.stringify(cell(column))} ${cause}.`);
   const degrees = (column: Column): number => {
-    const value = readDecimal(cell(column));
+    const value = Number(cell(column).replace(',', '.'));
     if (!(Math.abs(value) <= 180)) throw refusal(column, 'is not in decimal degrees, such as 50.9413');
     return value;
   };

@@ -171,6 +171,7 @@ describe('imported addresses', () => {
     ['UTF-16 with tabs', Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
     ['a title and empty rows', `sep=;\nAdressen 2027;;\n;;\n${german}\n;;;;\n\n`],
     ['lost leading zeros', CLEAN.replaceAll(',01', ',1')],
+    ['scientific notation', CLEAN.replace('13.742,', '1.3742E+01,')],
     ['quotes and a lower-case header', CLEAN.replace(HEADER, HEADER.toLowerCase()).replace(/[^,\n]+/g, '"$&"')],
     ['other column order', CLEAN.replace(/^([^,\n]+),([^,\n]+)/gm, '$2,$1')],
   ])('load the same from a spreadsheet: %s', async (_, content) => {

@@ -14,7 +14,7 @@ export async function mailsTo(server: Server, address: string): Promise<{ subjec
   const names = existsSync(folder) ? (await readdir(folder)).filter((name) => name.endsWith('.eml')).sort() : [];
   const files = await Promise.all(names.map((name) => readFile(join(folder, name))));
   const mails = await Promise.all(files.filter((file) => file.includes(address)).map((file) => simpleParser(file)));
-  return mails.filter(({ to }) => to.text === address);
+  return (mails as { to: { text: string }; subject: string; text: string }[]).filter(({ to }) => to.text === address);
 }
 
 /** Waits for a mail that matches `pattern`, and returns the match in the newest one. */
