@@ -1,7 +1,7 @@
 import type { Conversation, Message, MessageInput, Page } from '@nahstelle/contract';
 import { useIsFocused } from '@react-navigation/native';
-import type { InfiniteData } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { focusManager, type InfiniteData } from '@tanstack/react-query';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { queryClient, refresh } from '@/services/cache';
 import { replyError } from '@/services/errors';
 import { realtime } from '@/services/realtime';
@@ -69,7 +69,8 @@ const ignore = (): void => undefined;
 export function useThread(conversationId: string): Paged<Message> {
   const thread = useApiList('listMessages', { params: { id: conversationId } }, { staleTime: 0 });
   const userId = useUserId();
-  const focused = useIsFocused();
+  const appInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const focused = useIsFocused() && appInFront;
   const newestUnread = thread.data?.find(({ senderId, readAt }) => senderId !== userId && !readAt)?.id;
   useEffect(() => {
     if (!focused || !newestUnread) return;

@@ -10,6 +10,7 @@ import { useText } from '@/hooks/useText';
 import { themedStyles } from '@/hooks/useTheme';
 import { go } from '@/navigation/go';
 import { joined } from '@/utils/describe';
+import { sameItem } from '@/utils/sameItem';
 import { todoText, turnLook, turnText } from '@/utils/turn';
 import { StageBar } from './Stages';
 import { StatusChip } from './StatusChip';
@@ -44,7 +45,7 @@ export const ApplicationCard = memo(function ApplicationCard({ item }: { item: A
       )}
     </CompanyCard>
   );
-});
+}, sameItem);
 
 const useStyles = themedStyles((colors) => ({
   todo: {

@@ -16,6 +16,9 @@ import { useIsWide, useTheme } from '@/hooks/useTheme';
 import { messageOf } from '@/services/errors';
 import { useDraft, useDrafts } from '@/stores/drafts';
 
+/** A phone's field grows by itself; a browser's has to be told. */
+const linesFor = (text: string): number => Math.min(5, text.split('\n').length + Math.floor(text.length / 30));
+
 /** The text stays in the field until the server has acknowledged it. */
 export function Composer({ conversationId, partnerName }: { conversationId: string; partnerName: string }): ReactNode {
   const { t, locale, format } = useText();
@@ -70,7 +73,7 @@ export function Composer({ conversationId, partnerName }: { conversationId: stri
           aria-label={t('review.message')}
           placeholder={t('review.message')}
           placeholderTextColor={colors.quiet}
-          numberOfLines={Math.min(5, text.split('\n').length + Math.floor(text.length / 40))}
+          numberOfLines={Platform.OS === 'web' ? linesFor(text) : undefined}
           value={text}
           onKeyPress={atDesk ? sendOnEnter : undefined}
           onChangeText={(next) => {

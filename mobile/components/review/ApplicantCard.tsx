@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
 import { joined, sinceText } from '@/utils/describe';
+import { sameItem } from '@/utils/sameItem';
 import { todoText, turnLook, turnText } from '@/utils/turn';
 import { isAmong, TickingContext } from './ticking';
 
@@ -57,12 +58,12 @@ function Applicant({ item, inColumn }: { item: ApplicationSummary; inColumn?: bo
 
 export const ApplicantCard = memo(function ApplicantCard({ item }: { item: ApplicationSummary }): ReactNode {
   return <Applicant item={item} />;
-});
+}, sameItem);
 
 /** For a column, whose heading says an open status already. */
 export const ColumnCard = memo(function ColumnCard({ item }: { item: ApplicationSummary }): ReactNode {
   return <Applicant item={item} inColumn />;
-});
+}, sameItem);
 
 const styles = StyleSheet.create({
   card: { padding: 12 },
