@@ -1,10 +1,11 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { palettes, sizes, type Colors, type Scheme } from '@/constants/theme';
 import { usePreferences } from '@/stores/preferences';
+import { useSystemScheme } from './useSystemScheme';
 
 export function useTheme(): { scheme: Scheme; colors: Colors } {
   const chosen = usePreferences(({ theme }) => theme);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSystemScheme();
   const scheme = chosen === 'system' ? system : chosen;
   return { scheme, colors: palettes[scheme] };
 }

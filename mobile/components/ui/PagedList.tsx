@@ -79,7 +79,7 @@ export function PagedList<T extends { id: string }>({
       }
       ListEmptyComponent={<View style={inset}>{list.data ? empty : <Loading of={list} />}</View>}
       ListFooterComponentStyle={inset}
-      ListFooterComponent={list.hasMore && !list.error ? <Skeleton cards={1} /> : null}
+      ListFooterComponent={list.isLoadingMore ? <Skeleton cards={1} /> : null}
     />
   );
 }
