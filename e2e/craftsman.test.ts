@@ -3,6 +3,7 @@ import { PASSWORD, PDF } from '../server/src/testing/people';
 import { expect, german, test } from './support/fixtures';
 import { button, field, fillIn, pickFile, sendDialog, shown } from './support/forms';
 import { inspect } from './support/inspect';
+import { sheetReady } from './support/map';
 
 const TITLE = 'Ausbildung Tischler/in';
 const COMPANY = 'Tischlerei Mustermeister';
@@ -48,6 +49,7 @@ test('a craftsman on a phone: from two empty accounts to a posting, an applicati
     await field(lena, 'Postleitzahl oder Ort').press('Enter');
     await button(lena, `${COMPANY}, 1 Stelle`).click();
     await expect(shown(lena, '1 passende Stelle hier')).toBeVisible();
+    await sheetReady(lena);
     await shown(lena, TITLE).last().click();
     await expect(shown(lena, 'Martin Mustermeister')).toBeVisible();
     await expect(shown(lena, 'ab 1.100 €')).toBeVisible();

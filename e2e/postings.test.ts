@@ -2,6 +2,7 @@ import { applyTo, newCandidate, newRecruiter, PASSWORD, publish } from '../serve
 import { expect, test } from './support/fixtures';
 import { button, dialog, field, fillIn, sendDialog, shown, signIn } from './support/forms';
 import { inspect } from './support/inspect';
+import { sheetReady } from './support/map';
 
 test('marker, posting, company, another posting, and back', async ({ server, open }) => {
   const recruiter = await newRecruiter(server, { website: 'musterholz.example' });
@@ -18,6 +19,7 @@ test('marker, posting, company, another posting, and back', async ({ server, ope
   await page.route(`**/api/postings/${first.id}`, (route) => answered.then(() => route.continue()));
   await button(page, 'Musterholz GmbH, 1 posting').click();
   await expect(shown(page, '1 matching posting here')).toBeVisible();
+  await sheetReady(page);
   await shown(page, first.title).last().click();
   await expect(page.getByRole('heading', { name: first.title })).toBeVisible();
   await expect(shown(page, 'from €900')).toBeVisible();

@@ -129,6 +129,10 @@ export const editor = {
     'Not saved yet: a colleague has changed this posting in the meantime (%{fields}).',
     'Noch nicht gespeichert: Jemand aus dem Team hat die Stelle inzwischen geändert (%{fields}).',
   ],
+  closedMeanwhile: [
+    'This posting is closed. Your text is saved as a new one.',
+    'Diese Stelle ist geschlossen. Ihr Text wird als neue Stelle gespeichert.',
+  ],
   merge: ['Keep my changes on top', 'Meine Änderungen dazunehmen'],
   takeTheirs: ['Discard my changes', 'Meine Änderungen verwerfen'],
   meaning_draft: ['Only your team sees it.', 'Nur Ihr Team sieht sie.'],

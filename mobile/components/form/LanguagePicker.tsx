@@ -16,7 +16,7 @@ interface LanguagePickerProps extends FieldProps {
   firstLevel?: LanguageLevel;
 }
 
-export function LanguagePicker({ value, onChange, firstLevel, ...field }: LanguagePickerProps): ReactNode {
+export function LanguagePicker({ value, onChange, firstLevel, hint, ...field }: LanguagePickerProps): ReactNode {
   const { t, words } = useText();
   const [showAll, setShowAll] = useState(false);
   const chosen = value.map(({ code }) => code);
@@ -42,10 +42,11 @@ export function LanguagePicker({ value, onChange, firstLevel, ...field }: Langua
           </Row>
         )}
       </Column>
-      {value.map(({ code, level }) => (
+      {value.map(({ code, level }, index) => (
         <OneOf<LanguageLevel | undefined>
           key={code}
           label={t('profile.levelOf', { language: words.language[code] })}
+          hint={index === 0 ? hint : undefined}
           options={levels}
           value={level}
           onChange={(next) => onChange(value.map((skill) => (skill.code === code ? { code, level: next } : skill)))}

@@ -2,10 +2,11 @@ import { postingInput, type Company, type Member, type Posting, type Site } from
 import { useState, type ReactNode } from 'react';
 import { FormError } from '@/components/form/fields';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Meta } from '@/components/ui/Fact';
 import { Card, Column, Row } from '@/components/ui/Layout';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/account';
 import { useMovePosting, useStorePosting } from '@/hooks/postings';
@@ -45,11 +46,13 @@ export function PostingForm({ posting, company, members, sites }: PostingFormPro
   const { dirtyFields, isSubmitting } = form.formState;
   const allowLeaving = useLeaveGuard(Object.keys(dirtyFields).length > 0);
   const conflict = hasCode(store.error, 'edit_conflict') && posting && basis && posting.version !== basis.version;
-  const canPublish = (posting?.status ?? 'draft') === 'draft' && !account?.publishingBlockedBy;
+  // Closing is final, so what was typed for a posting that a colleague has closed becomes a new one.
+  const closed = posting?.status === 'closed';
+  const canPublish = (!posting || closed || posting.status === 'draft') && !account?.publishingBlockedBy;
 
   const save = ({ publish }: { publish: boolean }): (() => void) =>
     form.submit(async (body) => {
-      const { id } = await store.mutateAsync({ body, editing: basis });
+      const { id } = await store.mutateAsync({ body, editing: closed ? undefined : basis });
       // The draft is safe by now, and its page offers Publish again.
       if (publish)
         await move
@@ -78,6 +81,7 @@ export function PostingForm({ posting, company, members, sites }: PostingFormPro
     </Banner>
   ) : (
     <>
+      {closed && <Banner tone="warning" text={t('editor.closedMeanwhile')} />}
       <FormError form={form} />
       <Row wrap>
         <Button
@@ -100,13 +104,16 @@ export function PostingForm({ posting, company, members, sites }: PostingFormPro
     <Screen
       title={t(posting ? 'editor.edit' : 'editor.new')}
       width="page"
-      actions={!wide && <Button kind="plain" label={t('editor.preview')} onPress={() => setPreviewing(true)} />}
+      actions={
+        !wide && <IconButton icon="eye-outline" label={t('editor.preview')} onPress={() => setPreviewing(true)} />
+      }
       footer={footer}
     >
       <PublishingBlocked />
       <Row top gap={32}>
         <Column gap={24} grow>
           <PostingFields form={form} members={members} sites={sites} />
+          {!wide && <LinkRow icon="eye-outline" title={t('editor.previewHint')} onPress={() => setPreviewing(true)} />}
         </Column>
         {wide && (
           <Card role="region" aria-label={t('editor.preview')} gap={16} style={previewFrame}>

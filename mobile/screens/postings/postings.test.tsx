@@ -106,7 +106,14 @@ test('a new company publishes its first posting, with a pin set on the spot and 
   await pickDate('Start', new Date(2099, 7, 1, 12));
   await fill(t('editor.address'), 'Hauptstr. 5, 80331 Köln');
   await see('80331 is München, not Köln.');
+  await fill(t('editor.address'), 'Nebenstr. 1, 50823 Köln');
+  await press('Paste coordinates');
+  await fill('Coordinates', '50.95, 6.92');
+  await see(t('editor.precision_pinned'));
+  // Another address does not keep that pin.
   await fill(t('editor.address'), 'Hauptstr. 5, 50667 Köln');
+  await see(t('editor.understood', { address: 'Hauptstraße 5, 50667 Köln' }));
+  await see(t('editor.precision_approximate'));
   await press('I am there now');
   await see(t('editor.precision_pinned'));
   fireEvent(screen.getByTestId('marker'), 'dragEnd', {
@@ -136,6 +143,18 @@ test('a save over a newer edit is refused, and both can be kept', async () => {
   await press('Save');
   await see(t('editor.meaning_published'));
   expect(await recruiter.ok('getPosting', { id })).toMatchObject({ title: 'Mein Titel', description: 'Neuer Text' });
+});
+
+test('an edit to a posting that was closed meanwhile becomes a new draft', async () => {
+  const recruiter = await newRecruiter(server);
+  const { id, title } = await publish(recruiter);
+  await openApp(`/postings/${id}/edit`, { as: recruiter });
+  await fill('Title', 'Mein Titel');
+  await recruiter.ok('movePosting', { id, body: { status: 'closed' } });
+  await press('Save');
+  await press('Save draft');
+  await see(t('editor.meaning_draft'));
+  expect(await recruiter.all('listOwnPostings')).toMatchObject([{ title: 'Mein Titel' }, { title, status: 'closed' }]);
 });
 
 test('an invited recruiter publishes and removes the first, and nothing is stranded', async () => {
