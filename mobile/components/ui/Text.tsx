@@ -46,7 +46,7 @@ export function Text({
       android_hyphenationFrequency="normal"
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
-        { fontSize: textSize(size, most), lineHeight: textSize(line, most), flexShrink: 1 },
+        { fontSize: textSize(size, most), lineHeight: textSize(line, most), flexShrink: 1, minWidth: 0 },
         { color: colors[tone], fontFamily: fonts[weight ?? usualWeight] },
         centred && { textAlign: 'center' },
         style,

@@ -2,7 +2,7 @@ import type { Role } from '@nahstelle/contract';
 import { createUser } from '../accounts/account';
 import { hashNewPassword } from '../accounts/passwords';
 import type { Actor } from '../platform/caller';
-import { dateOf, DAY, hourOn, plus, SettableClock, type Instant } from '../platform/clock';
+import { dateOf, DAY, hourOn, MINUTE, plus, SettableClock, type Instant } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { SAMPLE_PASSWORD } from './accounts';
 import { Random } from './random';
@@ -19,9 +19,11 @@ export class Stage {
     this.tx = { ...tx, clock: this.clock };
   }
 
-  /** What follows happens this many days before now. */
+  /** What follows happens in office hours, this many days before yesterday. */
   daysAgo(days: number): void {
-    this.clock.set(plus(this.now, -days * DAY));
+    const whole = Math.floor(days);
+    const afternoon = hourOn(dateOf(plus(this.now, -(whole + 1) * DAY)), 17);
+    this.clock.set(plus(afternoon, -(((whole * 83) % 240) + (days - whole) * 300) * MINUTE));
   }
 
   /** The first day from Monday to Friday that is at least `days` from now. */

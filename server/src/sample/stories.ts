@@ -24,7 +24,7 @@ type Scene = 'review' | 'task' | 'chat' | 'invite' | 'confirm' | 'offer' | 'acce
 export type Story = { sent: number } & Partial<Record<Scene, number>>;
 
 /** An invitation is for about a week later. */
-const NOTICE_DAYS = 6;
+const NOTICE_DAYS = 7;
 /** What is older than this has been read. */
 const UNREAD_DAYS = 3;
 
