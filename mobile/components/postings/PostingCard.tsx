@@ -22,9 +22,16 @@ interface PostingCardProps {
   highlighted?: boolean;
   /** On its company's page, which already names the company and the type. */
   atHome?: boolean;
+  /** In the list of saved postings, where its bookmark need not wait for the marks. */
+  knownSaved?: boolean;
 }
 
-export const PostingCard = memo(function PostingCard({ item, highlighted, atHome }: PostingCardProps): ReactNode {
+export const PostingCard = memo(function PostingCard({
+  item,
+  highlighted,
+  atHome,
+  knownSaved,
+}: PostingCardProps): ReactNode {
   const texts = useText();
   const { t, words, format } = texts;
   const marks = usePostingMarks();
@@ -73,7 +80,7 @@ export const PostingCard = memo(function PostingCard({ item, highlighted, atHome
       )}
       {canSave && (
         <View style={styles.corner}>
-          <SaveToggle id={id} title={title} />
+          <SaveToggle id={id} title={title} knownSaved={knownSaved} />
         </View>
       )}
     </View>

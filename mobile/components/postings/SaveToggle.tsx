@@ -10,10 +10,10 @@ import { go } from '@/navigation/go';
 import { useRole } from '@/stores/session';
 
 /** A tap shows at once. A guest signs in first, and the posting is then saved. */
-function useSaved(id: string): { saved: boolean; icon: IconName; toggle: () => void } {
+function useSaved(id: string, knownSaved = false): { saved: boolean; icon: IconName; toggle: () => void } {
   const guest = useRole() === 'guest';
   const { mutate, isPending, variables } = useSetSaved();
-  const stored = usePostingMarks()?.savedPostingIds.includes(id) ?? false;
+  const stored = usePostingMarks()?.savedPostingIds.includes(id) || knownSaved;
   // A list reuses its rows, so the pending change may be another posting's.
   const saved = isPending && variables.id === id ? variables.saved : stored;
   return {
@@ -30,9 +30,9 @@ export function SaveButton({ id }: { id: string }): ReactNode {
 }
 
 /** The bookmark in a card's corner. */
-export function SaveToggle({ id, title }: { id: string; title: string }): ReactNode {
+export function SaveToggle({ id, title, knownSaved }: { id: string; title: string; knownSaved?: boolean }): ReactNode {
   const { t } = useText();
-  const { saved, icon, toggle } = useSaved(id);
+  const { saved, icon, toggle } = useSaved(id, knownSaved);
   return (
     <Touchable
       role="checkbox"

@@ -1,3 +1,4 @@
+import type { PostingSummary } from '@nahstelle/contract';
 import type { ReactNode } from 'react';
 import { MeasuredPostingCard } from '@/components/postings/PostingCard';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +10,10 @@ import { useColumns } from '@/hooks/useColumns';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
 
+function SavedCard({ item }: { item: PostingSummary }): ReactNode {
+  return <MeasuredPostingCard item={item} knownSaved />;
+}
+
 export function SavedScreen(): ReactNode {
   const { t } = useText();
   const empty = (
@@ -18,7 +23,7 @@ export function SavedScreen(): ReactNode {
   );
   return (
     <Screen title={t('posting.savedTitle')} width="page" holdsList>
-      <PagedList columns={useColumns()} list={useSavedPostings()} Item={MeasuredPostingCard} empty={empty} />
+      <PagedList columns={useColumns()} list={useSavedPostings()} Item={SavedCard} empty={empty} />
     </Screen>
   );
 }

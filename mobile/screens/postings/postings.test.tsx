@@ -166,6 +166,8 @@ test('an invited recruiter publishes and removes the first, and nothing is stran
   await see('petra@example.org');
 
   await openApp(`/invitation#token=${await mailed(server, 'petra@example.org', TOKEN)}`);
+  // The phone is about to end his session, so he opens another.
+  recruiter.token = (await recruiter.ok('signIn', { body: { email: recruiter.email, password: PASSWORD } })).token;
   await press('Use another account');
   await see(t('auth.signUpTitle'));
   await settled();
