@@ -1,3 +1,5 @@
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { errorText } from '@nahstelle/contract';
 import { act } from '@testing-library/react-native';
@@ -71,6 +73,8 @@ describe('files', () => {
     const [candidate, other] = await Promise.all([newCandidate(server), newCandidate(server)]);
     await openApp('/', { as: candidate });
     await expect(openFile(resumeOf(other))).rejects.toThrow(errorText('not_found', 'en'));
+    rmSync(join(server.dataDir, 'files', candidate.resumeId));
+    await expect(openFile(resumeOf(candidate))).rejects.toThrow(errorText('unavailable', 'en'));
     network.off();
     await expect(openFile(resumeOf(candidate))).rejects.toThrow('Offline – try again');
   });

@@ -51,7 +51,8 @@ export function bindRoutes(
     app.route({
       method: route.method,
       url: API_BASE + route.path,
-      exposeHeadRoute: false,
+      // HEAD lets the phone ask why a download failed, and a monitor whether the server is up.
+      exposeHeadRoute: route.download === true || name === 'health',
       // Before the body is read, so that a stranger's upload costs nothing.
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
