@@ -56,6 +56,12 @@ test('check 10, inquiry reply: accepting opens a chat, and a message reaches the
   await expect(text(page, 'See you on Monday.')).toBeVisible();
   await press(page, 'About this chat');
   await inspect(page, 'chat-menu');
+  await press(page, 'Report');
+  await inspect(page, 'report-chat');
+  for (const name of ['Cancel', 'About this chat', 'End chat']) await press(page, name);
+  await inspect(page, 'end-chat');
+  await press(page, 'End chat');
+  await expect(text(office, 'This chat has ended.')).toBeVisible();
 });
 
 test('check 11, offline send: the notice shows, and the message is not sent, then or later', async ({

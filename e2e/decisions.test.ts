@@ -1,3 +1,4 @@
+import { DAY } from '../server/src/platform/clock';
 import { newColleague } from '../server/src/testing/mailbox';
 import { advance, applyTo, newApplication, newCandidate, newRecruiter, publish } from '../server/src/testing/people';
 import { desktop, expect, test } from './support/fixtures';
@@ -88,4 +89,17 @@ test('applicants never told: closing a posting tells them, and asks the recruite
   await office.getByRole('textbox', { name: 'Message' }).fill('The position is filled. Thank you!');
   await press(office, 'Send rejection');
   await expect(part(page, 'timeline')).toContainText('The position is filled. Thank you!');
+});
+
+test('after ten silent days, the candidate can remind the company once', async ({ server, open }) => {
+  server.clock.advance(-12 * DAY);
+  const { recruiter, candidate, application } = await newApplication(server);
+  server.clock.advance(12 * DAY);
+  const path = `/applications/${application.id}`;
+  const [page, review] = await Promise.all([open(path, { as: candidate }), open(path, { as: recruiter })]);
+  await expect(part(page, 'status')).toContainText(/Company's turn.*for 1\d days/);
+  await press(page, 'Send a friendly reminder');
+  await expect(text(page, /^You sent a reminder on/)).toBeVisible();
+  await expect(button(page, 'Send a friendly reminder')).toBeHidden();
+  await expect(text(review, /^You were reminded of this application/)).toBeVisible();
 });

@@ -20,6 +20,16 @@ test('check 6, status update: an invitation with two slots reaches Home within 1
   await press(home.getByRole('alert'), /^Interview invitation/);
   await expect(part(home, 'status')).toContainText(/Your turn.*since today.*Interview/);
   await expect(home.getByRole('radio')).toHaveCount(2);
+
+  await press(review, 'Cancel interview');
+  await inspect(review, 'cancel-interview');
+  await press(review, 'Cancel');
+  await press(home, 'None of these suits me');
+  await home.getByLabel('When would suit you?').fill('Fridays');
+  await inspect(home, 'decline-slots');
+  await press(home, 'Decline slots');
+  await expect(part(review, 'status')).toContainText(/Your turn.*Please propose new ones/);
+  await expect(part(review, 'timeline')).toContainText('Fridays');
 });
 
 test('check 7, slot choice: by keyboard alone, the interview is confirmed and the task done', async ({

@@ -16,6 +16,10 @@ export const application = {
   turn_candidate_company: ["Company's turn", 'Firma ist dran'],
   turn_recruiter_company: ['Your turn', 'Sie sind dran'],
   turn_recruiter_candidate: ["Candidate's turn", 'Antwort offen'],
+  noNews: [
+    'Once you have applied, every step shows up here.',
+    'Sobald du dich beworben hast, siehst du hier jeden Schritt.',
+  ],
   olderNews: ['Show older', 'Ältere anzeigen'],
   decided: [
     { one: '1 application has been decided', other: '%{count} applications have been decided' },
@@ -192,10 +196,10 @@ export const apply = {
   has_name: ['Name', 'Name'],
   has_resume: ['Résumé', 'Lebenslauf'],
   has_education: ['Education', 'Schule oder Ausbildung'],
-  missing_name: ['Name missing', 'Name fehlt'],
+  missing_name: ['Name not confirmed yet', 'Name noch nicht bestätigt'],
   missing_resume: ['Résumé missing', 'Lebenslauf fehlt'],
   missing_education: ['Education missing', 'Schule oder Ausbildung fehlt'],
-  hint_name: ['Your first and last name.', 'Dein Vor- und Nachname.'],
+  hint_name: ['Do you apply as %{name}?', 'Bewirbst du dich als %{name}?'],
   hint_resume: ['A PDF, or a clear photo of it.', 'Als PDF oder als gut lesbares Foto.'],
   hint_education: ['The school that you go to now counts too.', 'Die Schule, auf die du gerade gehst, zählt auch.'],
   add_name: ['Add name', 'Namen eintragen'],

@@ -6,6 +6,7 @@ import { PersonalDialog } from '@/components/profile/ProfileDialogs';
 import { Button } from '@/components/ui/Button';
 import { Card, Column, Divider, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/account';
 import { useText } from '@/hooks/useText';
 import { LookDot } from './LookDot';
 
@@ -18,6 +19,7 @@ interface ProfileCheckProps {
 /** Step 1: what applying needs. Whatever is missing is added right here. */
 export function ProfileCheck({ profile, documents, missing }: ProfileCheckProps): ReactNode {
   const { t } = useText();
+  const name = useAccount().data?.user.displayName ?? '…';
   const [editing, setEditing] = useState<ApplyNeed>();
   const close = (): void => setEditing(undefined);
   const present: Record<ApplyNeed, string | undefined> = {
@@ -38,7 +40,7 @@ export function ProfileCheck({ profile, documents, missing }: ProfileCheckProps)
                 <LookDot icon={lacking ? 'alert' : 'checkmark'} tone={lacking ? 'danger' : 'success'} />
                 <Column gap={0} grow>
                   <Text variant="cardTitle">{t(lacking ? `apply.missing_${need}` : `apply.has_${need}`)}</Text>
-                  <Text tone="quiet">{lacking ? t(`apply.hint_${need}`) : present[need]}</Text>
+                  <Text tone="quiet">{lacking ? t(`apply.hint_${need}`, { name }) : present[need]}</Text>
                 </Column>
               </Row>
               {lacking &&

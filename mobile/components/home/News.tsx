@@ -4,6 +4,7 @@ import { LookDot } from '@/components/applications/LookDot';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card, Column, Divider, Row, Section } from '@/components/ui/Layout';
+import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { noticeLook } from '@/constants/events';
@@ -40,14 +41,15 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   );
 }
 
-/** What has happened lately, also while the app was closed. */
-export function News(): ReactNode {
+/** What has happened lately, also while the app was closed. Without news or an `empty` text, nothing. */
+export function News({ empty }: { empty?: string }): ReactNode {
   const { t } = useText();
   const notices = useNotices();
-  if (!notices.data?.length) return null;
+  if (!notices.data || !(notices.data.length || empty)) return null;
   return (
     <Section title={t('home.news')}>
       <Card gap={0} style={{ padding: 0 }}>
+        {empty && !notices.data.length ? <EmptyState icon="notifications-outline" text={empty} /> : null}
         {notices.data.map((notice, index) => (
           <Fragment key={notice.id}>
             {index > 0 && <Divider />}

@@ -2,19 +2,20 @@ import type { ReactNode } from 'react';
 import { InterviewCard } from '@/components/applications/InterviewCard';
 import { CarryOn } from '@/components/home/CarryOn';
 import { News } from '@/components/home/News';
+import { OnceShown } from '@/components/home/OnceShown';
 import { TasksStrip } from '@/components/home/TasksStrip';
 import { Unread } from '@/components/home/Unread';
 import { Section, TwoColumns } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { StaleNotice } from '@/components/ui/States';
-import { useAccount, useNotices } from '@/hooks/account';
+import { useAccount } from '@/hooks/account';
 import { useInterviews, useTasks } from '@/hooks/applications';
 import { useProfile } from '@/hooks/profile';
 import { useText } from '@/hooks/useText';
 import { useIsWide } from '@/hooks/useTheme';
 import { refresh } from '@/services/cache';
 
-export function CandidateHomeScreen(): ReactNode {
+function Home(): ReactNode {
   const { t } = useText();
   const tasks = useTasks();
   const profile = useProfile().data;
@@ -22,8 +23,6 @@ export function CandidateHomeScreen(): ReactNode {
   const name = profile?.firstName || displayName?.split(' ')[0];
   const interview = useInterviews().data?.find(({ state }) => state === 'confirmed');
   const wide = useIsWide();
-  // Without news, the main column would stand empty beside the links.
-  const hasNews = Boolean(useNotices().data?.length);
   const next = interview && (
     <Section title={t('home.nextInterview')}>
       <InterviewCard item={interview} />
@@ -33,13 +32,13 @@ export function CandidateHomeScreen(): ReactNode {
     <>
       <Unread />
       {!wide && next}
-      {hasNews ? <News /> : <CarryOn />}
+      <News empty={wide ? t('application.noNews') : undefined} />
     </>
   );
   const side = (
     <>
       {wide && next}
-      {hasNews && <CarryOn />}
+      <CarryOn />
     </>
   );
   return (
@@ -52,5 +51,13 @@ export function CandidateHomeScreen(): ReactNode {
       <TasksStrip tasks={tasks} />
       <TwoColumns main={main} side={side} />
     </Screen>
+  );
+}
+
+export function CandidateHomeScreen(): ReactNode {
+  return (
+    <OnceShown>
+      <Home />
+    </OnceShown>
   );
 }

@@ -3,6 +3,7 @@ import { InterviewCard } from '@/components/applications/InterviewCard';
 import { AllClear } from '@/components/home/AllClear';
 import { Funnel } from '@/components/home/Funnel';
 import { News } from '@/components/home/News';
+import { OnceShown } from '@/components/home/OnceShown';
 import { Unread } from '@/components/home/Unread';
 import { OwnPostingCard } from '@/components/postings/OwnPostingCard';
 import { PublishingBlocked } from '@/components/postings/PublishingBlocked';
@@ -22,7 +23,7 @@ import { laneLabel } from '@/utils/lanes';
 
 const SHOWN = 5;
 
-export function DashboardScreen(): ReactNode {
+function Dashboard(): ReactNode {
   const texts = useText();
   const { t } = texts;
   const wide = useIsWide();
@@ -94,5 +95,13 @@ export function DashboardScreen(): ReactNode {
         </>
       )}
     </Screen>
+  );
+}
+
+export function DashboardScreen(): ReactNode {
+  return (
+    <OnceShown>
+      <Dashboard />
+    </OnceShown>
   );
 }
