@@ -6,7 +6,9 @@ CREATE COLLATION search_letters (provider = icu, locale = 'und');
 -- Lower case with no accents and no ß, whatever the database's locale.
 CREATE FUNCTION search_plain(typed text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN replace(
-  translate(lower(regexp_replace(normalize(typed, NFD), '[\u0300-\u036f]', '', 'g') COLLATE search_letters), 'łøđıς', 'lodiσ'),
+  translate(
+    lower(normalize(regexp_replace(normalize(typed, NFD), '[\u0300-\u036f]', '', 'g')) COLLATE search_letters),
+    'łøđıς', 'lodiσ'),
   'ß', 'ss');
 --> statement-breakpoint
 -- The form of searched text, in which Bäcker, Baecker and Backer are one word. That swallows the e of Bau-elektriker,
@@ -92,7 +94,8 @@ SELECT
   p.id AS posting_id,
   p.site_id,
   p.company_id,
-  search_text(p.title || ' ' || c.name) AS words
+  -- Longer than any title and name, and short enough for an index entry.
+  left(search_text(p.title || ' ' || c.name), 640) AS words
 FROM postings p
 JOIN sites s ON s.id = p.site_id
 JOIN companies c ON c.id = p.company_id
@@ -106,6 +109,10 @@ CREATE INDEX search_postings_cell ON search_postings
 CREATE INDEX search_postings_industry ON search_postings
   (industry, cell, type, qualification, experience, salary, starts_on, remote)
   INCLUDE (site_id, posting_id, languages, lat, lng);
+--> statement-breakpoint
+CREATE INDEX search_postings_cell_words ON search_postings
+  (cell, type, qualification, experience, salary, starts_on, remote)
+  INCLUDE (site_id, posting_id, languages, words, lat, lng);
 --> statement-breakpoint
 CREATE INDEX search_postings_newest ON search_postings (published_at, posting_id);
 --> statement-breakpoint
@@ -156,11 +163,13 @@ BEGIN
   CASE TG_TABLE_NAME
     WHEN 'postings' THEN changed := ARRAY[coalesce(NEW.id, OLD.id)];
     WHEN 'sites' THEN changed := ARRAY(SELECT posting_id FROM search_postings WHERE site_id = NEW.id);
-    ELSE changed := ARRAY(SELECT posting_id FROM search_postings WHERE company_id = NEW.id);
+    ELSE
+      changed := ARRAY(SELECT posting_id FROM search_postings WHERE company_id = NEW.id AND OLD.name <> NEW.name);
+      touched := ARRAY(SELECT id FROM sites WHERE company_id = NEW.id);
   END CASE;
 
   WITH gone AS (DELETE FROM search_postings WHERE posting_id = ANY (changed) RETURNING site_id)
-  SELECT array_agg(site_id) INTO touched FROM gone;
+  SELECT touched || array_agg(site_id) INTO touched FROM gone;
   WITH come AS (INSERT INTO search_postings SELECT * FROM search_posting_rows WHERE posting_id = ANY (changed) RETURNING site_id)
   SELECT touched || array_agg(site_id) INTO touched FROM come;
 

@@ -1,7 +1,7 @@
 import type { Badges } from '@nahstelle/contract';
-import { and, count, countDistinct, eq, sql } from 'drizzle-orm';
-import { includes, unreadBy } from '../chat/conversations';
-import { conversations, messages } from '../chat/tables';
+import { and, countDistinct, eq, sql } from 'drizzle-orm';
+import { includes, unreadCount } from '../chat/conversations';
+import { conversations } from '../chat/tables';
 import { unreadOf } from '../notices/notices';
 import { notices } from '../notices/tables';
 import type { Actor } from '../platform/caller';
@@ -11,11 +11,8 @@ import { isPending } from '../talent/inquiries';
 import { inquiries } from '../talent/tables';
 
 export async function countBadges({ db }: Context, actor: Actor): Promise<Badges> {
-  const unreadMessages = db
-    .select({ count: count() })
-    .from(conversations)
-    .innerJoin(messages, unreadBy(actor.role))
-    .where(includes(actor));
+  // Chat by chat: given a join, the planner may start from everyone's unread messages.
+  const unreadMessages = sql`(select coalesce(sum(${unreadCount(actor.role)}), 0) from ${conversations} where ${includes(actor)})`;
   const pendingInquiries = db.$count(inquiries, and(eq(inquiries.candidateId, actor.id), isPending));
   return found(
     await db

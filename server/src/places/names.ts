@@ -8,6 +8,7 @@ export function foldText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .normalize()
     .toLowerCase()
     .replace(/[ßłøđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/([aou])e+/g, '$1');

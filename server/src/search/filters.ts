@@ -55,16 +55,19 @@ export function facetFilters(query: SearchQuery): SQL[] {
   ].filter((condition) => condition !== false);
 }
 
-/** The index is asked only for trigrams that do not overlap: half the work, and hardly more rows to check. */
-function hasWord(word: string): SQL[] {
-  const pieces = word.match(/.{1,5}$|.{3}/gsu) ?? [];
-  return [sql`words like ${holding(...pieces)}`, ...(pieces.length > 1 ? [sql`strpos(words, ${word}) > 0`] : [])];
+/** For checking every posting of a small area. */
+export const wordFilters = (q: string = ''): SQL[] => foldedWords(q).map((word) => sql`words like ${holding(word)}`);
+
+/** For the trigram index, which is asked only for trigrams that do not overlap: half the work, and few more rows. */
+export function trigramFilters(q: string = ''): SQL[] {
+  return foldedWords(q).map((word) => {
+    const pieces = word.match(/.{1,5}$|.{3}/gsu) ?? [];
+    return sql`words like ${holding(...pieces)} and strpos(words, ${word}) > 0`;
+  });
 }
 
-/** Conditions on `search_postings` that have an index of their own. */
-export function keyFilters({ q = '', companyId, siteId }: SearchQuery): SQL[] {
+export function idFilters({ companyId, siteId }: SearchQuery): SQL[] {
   return [
-    ...foldedWords(q).flatMap(hasWord),
     companyId !== undefined && sql`company_id = ${companyId}`,
     siteId !== undefined && sql`site_id = ${siteId}`,
   ].filter((condition) => condition !== false);

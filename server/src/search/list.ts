@@ -5,7 +5,7 @@ import type { Database } from '../platform/database';
 import { found } from '../platform/errors';
 import { byTime, readCursor, toPage, type PageQuery } from '../platform/paging';
 import { postingCards } from '../postings/cards';
-import { distanceFrom, liesIn, reachKm, ROUNDING_KM, type Circle } from './area';
+import { distanceFrom, liesIn, ROUNDING_KM, type Circle } from './area';
 import { cover } from './cover';
 import { allOf, isMatch, listOf, rowsFor, scanPostings, selectTotal, type Search } from './matches';
 
@@ -72,13 +72,10 @@ function newest(search: Search, page: PageQuery): Order {
   return { columns, pageOf, shortcut };
 }
 
-const NARROW_KM = 30;
-
-/** Where words, ids or a few industries nearby lead straight to the matches, one pass both counts and sorts them. */
+/** Selects the `total` and the page. A narrow search's matches are counted and sorted in one pass. */
 function selectPage(search: Search, { columns, pageOf, shortcut }: Order): SQL {
   const asList = (page: SQL): SQL => sql`(select coalesce(json_agg(listed), '[]') from (${page}) listed) as listed`;
-  const isNarrow = search.keys.length > 0 || (search.industries > 0 && reachKm(search.area) <= NARROW_KM);
-  if (!isNarrow) return sql`select total, ${asList(shortcut())} from (${selectTotal(search)}) counted`;
+  if (!search.isNarrow) return sql`select total, ${asList(shortcut())} from (${selectTotal(search)}) counted`;
   return sql`
     with found as materialized (${scanPostings(search, columns)})
     select (select count(*)::int from found) as total, ${asList(pageOf(sql`table found`))}`;

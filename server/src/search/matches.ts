@@ -5,17 +5,24 @@ import { found } from '../platform/errors';
 import { geohashCell, resolveCentre, type Box } from '../places';
 import { intersection, liesIn, reachKm, type Area } from './area';
 import { cover, prefixesOf } from './cover';
-import { facetFilters, keyFilters } from './filters';
+import { facetFilters, idFilters, trigramFilters, wordFilters } from './filters';
 import { preparedRows } from './prepared';
 
 /** What markers, list and count all look for. */
 export interface Search {
   area: Area;
+  /** Conditions that a scan by geohash checks on its way. */
   facets: SQL[];
+  /** Conditions with an index of their own, which then leads the scan. */
   keys: SQL[];
   /** How many were chosen; 0 for all. */
   industries: number;
+  /** Few postings are likely to match. */
+  isNarrow: boolean;
 }
+
+/** Up to here, reading the words of every posting in the area is faster than asking the trigram index. */
+const SMALL_AREA_KM = 40;
 
 /** Less than a geohash can tell apart, more than a coordinate's rounding. */
 const HAIR_DEGREES = 1e-13;
@@ -29,20 +36,21 @@ export function readSearch(query: SearchQuery, viewport?: Box): Search {
   const centre = resolveCentre(query);
   const prefix = query.geohash === undefined ? undefined : pointsWithPrefix(query.geohash);
   const box = prefix && viewport ? intersection(prefix, viewport) : (prefix ?? viewport);
-  return {
-    area: { circle: centre && { centre, radiusKm: query.radiusKm }, box },
-    facets: facetFilters(query),
-    keys: keyFilters(query),
-    industries: query.industries?.length ?? 0,
-  };
+  const area = { circle: centre && { centre, radiusKm: query.radiusKm }, box };
+  const isSmall = reachKm(area) <= SMALL_AREA_KM;
+  const words = isSmall ? wordFilters(query.q) : [];
+  const keys = [...idFilters(query), ...(isSmall ? [] : trigramFilters(query.q))];
+  const industries = query.industries?.length ?? 0;
+  const isNarrow = keys.length > 0 || (isSmall && words.length + industries > 0);
+  return { area, facets: [...facetFilters(query), ...words], keys, industries, isNarrow };
 }
 
 export const allOf = (conditions: SQL[]): SQL => (conditions.length ? sql.join(conditions, sql` and `) : sql`true`);
 
-/** Past this many, prefixes cost the text index more than they save it. */
+/** Past this many, prefixes cost the trigram index more than they save it. */
 const TEXT_PREFIXES = 40;
 
-/** The text index also holds three prefixes of each posting's geohash, and so skips what is far away. */
+/** The trigram index also holds three prefixes of each posting's geohash, and so skips what is far away. */
 function nearby(area: Area): SQL[] {
   const ranges = cover(area, TEXT_PREFIXES);
   const prefixes = [20, 18, 16].map((bits) => prefixesOf(ranges, bits, TEXT_PREFIXES)).find(Boolean);
