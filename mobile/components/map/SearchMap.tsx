@@ -63,15 +63,18 @@ export const SearchMap = memo(function SearchMap({
         </Row>
       </View>
       <MarksContext value={usePostingMarks()}>
-        <MapCanvas
-          markers={markers}
-          circle={circle}
-          focus={focus}
-          covered={covered}
-          onViewportChange={onViewportChange}
-          onMarkerPress={onMarkerPress}
-          onBackgroundPress={clearMapFocus}
-        />
+        {/* While the position is awaited, drawing the whole country would only delay it. */}
+        {enabled && (
+          <MapCanvas
+            markers={markers}
+            circle={circle}
+            focus={focus}
+            covered={covered}
+            onViewportChange={onViewportChange}
+            onMarkerPress={onMarkerPress}
+            onBackgroundPress={clearMapFocus}
+          />
+        )}
       </MarksContext>
     </View>
   );
