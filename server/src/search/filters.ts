@@ -55,14 +55,17 @@ export function facetFilters(query: SearchQuery): SQL[] {
   ].filter((condition) => condition !== false);
 }
 
+/** Not a LIKE, which the planner would take to the trigram index. */
+const hasWord = (word: string): SQL => sql`strpos(words, ${word}) > 0`;
+
 /** For checking every posting of a small area. */
-export const wordFilters = (q: string = ''): SQL[] => foldedWords(q).map((word) => sql`words like ${holding(word)}`);
+export const wordFilters = (q: string = ''): SQL[] => foldedWords(q).map(hasWord);
 
 /** For the trigram index, which is asked only for trigrams that do not overlap: half the work, and few more rows. */
 export function trigramFilters(q: string = ''): SQL[] {
   return foldedWords(q).map((word) => {
     const pieces = word.match(/.{1,5}$|.{3}/gsu) ?? [];
-    return sql`words like ${holding(...pieces)} and strpos(words, ${word}) > 0`;
+    return sql`words like ${holding(...pieces)} and ${hasWord(word)}`;
   });
 }
 
