@@ -39,7 +39,6 @@ export type PostingStatus = (typeof postingStatuses)[number];
 
 /** `exact` comes from imported addresses, `pinned` from a recruiter, `approximate` is a postcode's or town's centre. */
 export const pointPrecisions = ['exact', 'pinned', 'approximate'] as const;
-export type PointPrecision = (typeof pointPrecisions)[number];
 
 export const openStatuses = ['submitted', 'in_review', 'interview', 'offer'] as const;
 export const finalStatuses = ['hired', 'rejected', 'withdrawn'] as const;

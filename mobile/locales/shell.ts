@@ -6,7 +6,6 @@ export const common = {
   close: ['Close', 'Schließen'],
   cancel: ['Cancel', 'Abbrechen'],
   save: ['Save', 'Speichern'],
-  saved: ['Saved', 'Gespeichert'],
   edit: ['Edit', 'Bearbeiten'],
   add: ['Add', 'Hinzufügen'],
   delete: ['Delete', 'Löschen'],
