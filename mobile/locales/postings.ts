@@ -44,6 +44,7 @@ export const posting = {
     'Tippe bei einer Stelle auf „Merken“, dann findest du sie hier wieder.',
   ],
   applied: ['Applied', 'Beworben'],
+  appliedWith: ['Applied: %{status}', 'Beworben: %{status}'],
   apply: ['Apply', 'Bewerben'],
   applyAgain: ['Apply again', 'Erneut bewerben'],
   myApplication: ['My application: %{status}', 'Meine Bewerbung: %{status}'],
@@ -52,6 +53,7 @@ export const posting = {
   report: ['Report this posting', 'Stelle melden'],
   others: ['Other postings', 'Andere Stellen'],
   stillOpen: ['Still open at this company', 'Bei diesem Unternehmen noch offen'],
+  notFound: ['This posting does not exist, or no longer does.', 'Diese Stelle gibt es nicht oder nicht mehr.'],
   isPaused: [
     'This posting is paused and takes no applications for now.',
     'Diese Stelle ist pausiert und nimmt gerade keine Bewerbungen an.',

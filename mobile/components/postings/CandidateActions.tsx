@@ -2,7 +2,7 @@ import { isActive, type Posting, type PostingSummary } from '@nahstelle/contract
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { statusLooks } from '@/constants/statuses';
+import { textSize } from '@/constants/textSize';
 import { usePostingMarks } from '@/hooks/postings';
 import { useText } from '@/hooks/useText';
 import { go } from '@/navigation/go';
@@ -20,8 +20,9 @@ function MainAction({ posting: { id, myApplication: mine, status, companyId } }:
     return (
       <Button
         grow
-        icon={statusLooks[mine.status].icon}
-        label={words.status[mine.status]}
+        small
+        style={{ flexBasis: textSize(160), alignSelf: 'stretch' }}
+        label={t('posting.appliedWith', { status: words.status[mine.status] })}
         fullLabel={t('posting.myApplication', { status: words.status[mine.status] })}
         onPress={() => go.to('Application', { id: mine.id })}
       />

@@ -10,13 +10,15 @@ import { Alternatives, Unavailable } from '@/components/postings/Unavailable';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Row, TwoColumns } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { Loading, StaleNotice, usable } from '@/components/ui/States';
+import { EmptyState, Loading, StaleNotice, usable } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/account';
 import { useListedPosting, usePosting, useSharePosting } from '@/hooks/postings';
 import { useProfile } from '@/hooks/profile';
 import { useText } from '@/hooks/useText';
+import { go } from '@/navigation/go';
 import type { ScreenProps } from '@/navigation/routes';
+import { hasCode } from '@/services/errors';
 import { useRole } from '@/stores/session';
 
 function SmallPrint({ posting: { id, publishedAt } }: { posting: Posting }): ReactNode {
@@ -88,6 +90,10 @@ export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactNode {
             )
           }
         />
+      ) : hasCode(source.error, 'not_found') ? (
+        <EmptyState icon="search" text={t('posting.notFound')}>
+          <Button label={t('auth.lookAround')} onPress={() => go.tab('Map')} />
+        </EmptyState>
       ) : (
         <Loading of={source} />
       )}

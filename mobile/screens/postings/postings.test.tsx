@@ -73,6 +73,14 @@ test('offline, a posting still opens with what its card knew', async () => {
   await see(postingFields.description);
 });
 
+test("a link to another company's draft shows nothing of it, and leads to the map", async () => {
+  const { id } = await (await newRecruiter(server)).ok('createPosting', { body: postingFields });
+  await openApp(`/postings/${id}`, { as: await newRecruiter(server) });
+  await see(t('posting.notFound'));
+  await press('Look around the map');
+  await until(() => screen.getByTestId('map-area'));
+});
+
 test('a guest saves by signing in, shares, and later sees that the posting is paused', async () => {
   const [recruiter, candidate] = [await newRecruiter(server), await newCandidate(server)];
   const { id, title } = await publish(recruiter);
