@@ -27,21 +27,22 @@ export function orBlank<S extends z.ZodType>(schema: S): z.ZodType<z.output<S> |
   return z.preprocess(blankToNull, schema.nullable());
 }
 
+/** Words only a failure to read the number, so that one out of range is told its limit. */
+const numberOr = (name: Fault): z.ZodNumber =>
+  z.number({ error: ({ code }) => (code === 'invalid_type' ? name : undefined) });
+
 /** A number, or text that `read` turns into one. */
 function typedNumber(read: (typed: string) => number, schema: z.ZodNumber): z.ZodType<number, number | string> {
   return z.preprocess((value: number | string) => (typeof value === 'string' ? read(value) : value), schema);
 }
 
 export const decimal = (min: number, max: number): z.ZodType<number, number | string> =>
-  typedNumber(readDecimal, z.number(fault('number')).min(min).max(max));
+  typedNumber(readDecimal, numberOr('number').min(min).max(max));
 
 export const integer = (min: number, max: number): z.ZodType<number, number | string> =>
-  typedNumber(readDecimal, z.number(fault('number')).int().min(min).max(max));
+  typedNumber(readDecimal, numberOr('whole_number').int().min(min).max(max));
 
-export const euros = typedNumber(
-  readEuros,
-  z.number(fault('whole_euros')).int(fault('whole_euros')).min(0).max(limits.salary)
-);
+export const euros = typedNumber(readEuros, numberOr('whole_euros').int().min(0).max(limits.salary));
 
 /** To two decimals, which the search index tells apart. */
 export const years = decimal(0, limits.experienceYears).transform((value) => Math.round(value * 100) / 100);

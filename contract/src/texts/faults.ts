@@ -9,6 +9,8 @@ const faults = {
   choose: ['Please choose one of the options.', 'Bitte eine der Möglichkeiten wählen.'],
   too_short: ['At least {n} characters.', 'Mindestens {n} Zeichen.'],
   too_long: ['At most {n} characters.', 'Höchstens {n} Zeichen.'],
+  whole_number: ['Please enter a whole number.', 'Bitte eine ganze Zahl eingeben.'],
+  bbox: ['Give west,south,east,north in degrees.', 'Bitte West,Süd,Ost,Nord in Grad angeben.'],
   too_few: ['At least {n}.', 'Mindestens {n}.'],
   too_many: ['At most {n}.', 'Höchstens {n}.'],
   control_character: ['This text holds a character that cannot be stored.', 'Der Text enthält ein Zeichen, das sich nicht speichern lässt.'],
