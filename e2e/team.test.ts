@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { mailed, TOKEN } from '../server/src/testing/mailbox';
+import { approveCompany } from '../server/src/moderation/companies';
+import { CODE, mailed, newColleague, TOKEN } from '../server/src/testing/mailbox';
 import { newApplication, newRecruiter, PASSWORD, publish } from '../server/src/testing/people';
 import { desktop, expect, test } from './support/fixtures';
 import { button, dialog, field, fillIn, pickFile, sendDialog, shown } from './support/forms';
@@ -68,4 +69,42 @@ test('a new name, shown as typed, and a new logo reach the postings at once', as
   await shown(page, title).click();
   await expect(shown(page, name)).toBeVisible();
   await expect(page.locator('img[src*="/api/logos/"]:visible')).toHaveCount(1);
+});
+
+test('an admin revokes an invitation and hands over; when the colleague leaves, the work comes back', async ({
+  server,
+  open,
+}) => {
+  const { recruiter, candidate, application } = await newApplication(server);
+  const colleague = await newColleague(server, recruiter);
+  await recruiter.ok('invite', { body: { email: 'irrtum@example.org' } });
+  const contact = async () => (await candidate.ok('getApplication', { id: application.id })).recruiterId;
+
+  const his = await open('/company', { as: recruiter });
+  await button(his, 'Revoke: irrtum@example.org').click();
+  await expect(shown(his, 'irrtum@example.org')).toBeHidden();
+  await button(his, 'Hand over: Martin Mustermeister').click();
+  await sendDialog(his, 'Hand over');
+  expect(await contact()).toBe(colleague.id);
+
+  const hers = await open('/company', { as: colleague });
+  await button(hers, 'Leave: Petra Probe').click();
+  await sendDialog(hers, 'Leave');
+  await expect(hers.getByRole('tab', { name: 'Company' })).toBeHidden();
+  await expect(shown(his, 'Petra Probe')).toBeHidden();
+  expect(await contact()).toBe(recruiter.id);
+});
+
+test.describe('on a public server', () => {
+  test.use({ env: { PUBLIC_URL: 'https://jobs.example.org' } });
+
+  test('a new company is told that it waits for approval, until it has it', async ({ server, open }) => {
+    const recruiter = await newRecruiter(server);
+    await recruiter.ok('confirmEmail', { body: { code: await mailed(server, recruiter.email, CODE) } });
+    const page = await open('/', { as: recruiter });
+    const notice = shown(page, /once the operator has approved your company/);
+    await expect(notice).toBeVisible();
+    await approveCompany(server.context, recruiter.companyId);
+    await expect(notice).toBeHidden();
+  });
 });

@@ -12,7 +12,8 @@ import {
   type Paged,
 } from './api';
 
-export const useCompany = (id: string): Loaded<Company> => useApiQuery('getCompany', { params: { id } });
+export const useCompany = (id: string): Loaded<Company> =>
+  useApiQuery('getCompany', { params: { id } }, { staleTime: 0 });
 export const useOwnCompany = (): Loaded<Company> => useCompany(useAccount().data?.recruiter?.companyId ?? '');
 export const useTeam = (): Loaded<Team> => useApiQuery('getTeam', {});
 export const useSites = (): Paged<Site> => useApiList('listSites', { query: { limit: 100 } });
