@@ -12,14 +12,15 @@ import {
 import { sql, type SQL } from 'drizzle-orm';
 import { foldedWords, holding } from '../places';
 
-/** The range is for the index, which checks ranges fastest; the bit mask then drops what lies between the choices. */
+/** The index checks the range, which it does fastest; the list then drops what lies between the choices. */
 function ofTypes(chosen: EmploymentType[] = []): SQL[] {
-  const positions = [...new Set(chosen.map((type) => employmentTypes.indexOf(type)))];
-  if (!positions.length || positions.length === employmentTypes.length) return [];
-  const [first, last] = [Math.min(...positions), Math.max(...positions)];
-  const mask = positions.reduce((bits, position) => bits | (1 << position), 0);
-  const hasGaps = positions.length <= last - first;
-  return [sql`type between ${first} and ${last}`, ...(hasGaps ? [sql`(${mask}::int >> type) & 1 = 1`] : [])];
+  if (!chosen.length || employmentTypes.every((type) => chosen.includes(type))) return [];
+  const positions = chosen.map((type) => employmentTypes.indexOf(type));
+  const others = [...employmentTypes.keys()].filter((position) => !positions.includes(position));
+  return [
+    sql`type between ${Math.min(...positions)} and ${Math.max(...positions)}`,
+    sql`type <> all(${sql.param(others)}::smallint[])`,
+  ];
 }
 
 /** An index that starts with the industry reads only the chosen ones. */
