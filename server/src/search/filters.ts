@@ -23,10 +23,13 @@ function ofTypes(chosen: EmploymentType[] = []): SQL[] {
   ];
 }
 
-/** An index that starts with the industry reads only the chosen ones. */
+/**
+ * An index that starts with the industry reads only the chosen ones. The subquery hides their number from the planner,
+ * which would otherwise think it worth planning anew for every search.
+ */
 function inIndustries(chosen: Industry[] = []): SQL[] {
   const positions = chosen.map((industry) => industries.indexOf(industry));
-  return positions.length ? [sql`industry = any(${sql.param(positions)}::smallint[])`] : [];
+  return positions.length ? [sql`industry = any((select ${sql.param(positions)}::smallint[])::smallint[])`] : [];
 }
 
 /** `languages` holds one byte for each need: with those that the candidate meets trimmed off, none may be left. */

@@ -20,7 +20,7 @@ interface Order {
 
 const distanceAndId = z.tuple([z.number().min(0).max(1000), id]);
 
-const RINGS_KM = [1, 3, 9, 27, 81, Infinity];
+const RINGS_KM = [1.5, 6, 26, 80, Infinity];
 /** Every posting in a ring's cells has its distance taken anyway, so a rough cover will do. */
 const RING_EDGE_CELLS = 6;
 
