@@ -62,8 +62,11 @@ export const listQuery = postingFilters
 
 const bbox = field
   .commaList(field.decimal(-180, 180) as z.ZodType<number, string>)
-  .pipe(z.tuple([z.number(), z.number(), z.number(), z.number()]))
-  .refine(([west, south, east, north]) => west <= east && -90 <= south && south <= north && north <= 90)
+  .pipe(z.tuple([z.number(), z.number(), z.number(), z.number()], field.fault('bbox')))
+  .refine(
+    ([west, south, east, north]) => west <= east && -90 <= south && south <= north && north <= 90,
+    field.fault('bbox')
+  )
   .describe('west,south,east,north');
 
 export const markersQuery = postingFilters.extend({ bbox: bbox.optional() }).superRefine(checkCentre);

@@ -1,7 +1,7 @@
-import { distanceKm, id, type Reply, type SearchSort } from '@nahstelle/contract';
+import { distanceKm, id, type Geo, type Reply, type SearchSort } from '@nahstelle/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
-import type { Database } from '../platform/database';
+import type { Database, Db } from '../platform/database';
 import { found } from '../platform/errors';
 import { byTime, readCursor, toPage, type PageQuery } from '../platform/paging';
 import { postingCards } from '../postings/cards';
@@ -81,7 +81,28 @@ function selectPage(search: Search, { columns, pageOf, shortcut }: Order): SQL {
     select (select count(*)::int from found) as total, ${asList(pageOf(sql`table found`))}`;
 }
 
-/** One page of cards, and the number of matches. Without a centre there is no distance, so the order is by date. */
+/** The number of matches, and the first of them in order: a page's worth and one more. */
+export interface Ranking {
+  total: number;
+  listed: { id: string; rank: number | string }[];
+}
+
+export async function toCardPage(
+  db: Db,
+  { total, listed }: Ranking,
+  limit: number,
+  centre?: Geo
+): Promise<Reply<'searchPostings'>> {
+  const { items, nextCursor } = toPage(listed, limit, ({ rank, id }) => [rank, id]);
+  const cards = await postingCards(
+    db,
+    items.map(({ id }) => id)
+  );
+  for (const card of cards) card.distanceKm = centre && distanceKm(centre, card.geo);
+  return { items: cards, nextCursor, total };
+}
+
+/** Without a centre there is no distance, so the order is by date. */
 export async function listMatches(
   database: Database,
   search: Search,
@@ -89,16 +110,6 @@ export async function listMatches(
 ): Promise<Reply<'searchPostings'>> {
   const { circle } = search.area;
   const order = circle && query.sort !== 'newest' ? nearest(search, circle, query) : newest(search, query);
-  type Row = { total: number; listed: { id: string; rank: number | string }[] };
-  const { total, listed } = found(await rowsFor<Row>(database, search, selectPage(search, order)));
-  const { items, nextCursor } = toPage(listed, query.limit, ({ rank, id }) => [rank, id]);
-  const cards = await postingCards(
-    database.db,
-    items.map(({ id }) => id)
-  );
-  return {
-    items: cards.map((card) => ({ ...card, distanceKm: circle && distanceKm(circle.centre, card.geo) })),
-    nextCursor,
-    total,
-  };
+  const ranking = found(await rowsFor<Ranking>(database, search, selectPage(search, order)));
+  return toCardPage(database.db, ranking, query.limit, circle?.centre);
 }
