@@ -105,6 +105,10 @@ test.describe('on a public server', () => {
     const notice = shown(page, /once the operator has approved your company/);
     await expect(notice).toBeVisible();
     await approveCompany(server.context, recruiter.companyId);
+    // The operator's command has no sockets, so the news comes by mail.
+    await mailed(server, recruiter.email, /can now publish/);
+    await page.reload();
+    await expect(button(page, 'New posting').first()).toBeVisible();
     await expect(notice).toBeHidden();
   });
 });
