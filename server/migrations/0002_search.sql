@@ -114,7 +114,8 @@ CREATE INDEX search_postings_cell_words ON search_postings
   (cell, type, qualification, experience, salary, starts_on, remote)
   INCLUDE (site_id, posting_id, languages, words, lat, lng);
 --> statement-breakpoint
-CREATE INDEX search_postings_newest ON search_postings (published_at, posting_id);
+CREATE INDEX search_postings_newest ON search_postings (published_at, posting_id)
+  INCLUDE (languages, remote, type, industry, qualification, experience, salary, starts_on, lat, lng);
 --> statement-breakpoint
 CREATE INDEX search_postings_site ON search_postings (site_id);
 --> statement-breakpoint

@@ -59,17 +59,17 @@ export function facetFilters(query: SearchQuery): SQL[] {
   ].filter((condition) => condition !== false);
 }
 
-/** Not a LIKE, which the planner would take to the trigram index. */
-const hasWord = (word: string): SQL => sql`strpos(words, ${word}) > 0`;
+/** Not with LIKE, which the planner would always take to the trigram index. */
+export const wordFilters = (q: string = ''): SQL[] => foldedWords(q).map((word) => sql`strpos(words, ${word}) > 0`);
 
-/** For checking every posting of a small area. */
-export const wordFilters = (q: string = ''): SQL[] => foldedWords(q).map(hasWord);
-
-/** For the trigram index, which is asked only for trigrams that do not overlap: half the work, and few more rows. */
+/**
+ * Lets the trigram index find the postings that may have the words. It is asked only for trigrams that do not overlap,
+ * which is half the work for few more rows. A word such as `IT` has none, and would make it read everything.
+ */
 export function trigramFilters(q: string = ''): SQL[] {
-  return foldedWords(q).map((word) => {
-    const pieces = word.match(/.{1,5}$|.{3}/gsu) ?? [];
-    return sql`words like ${holding(...pieces)} and ${hasWord(word)}`;
+  return foldedWords(q).flatMap((word) => {
+    const pieces = word.match(/[a-z\d]{3,5}(?![a-z\d])|[a-z\d]{3}/g);
+    return pieces ? sql`words like ${holding(...pieces)}` : [];
   });
 }
 

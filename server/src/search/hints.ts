@@ -1,6 +1,7 @@
 import type { SearchHint, SearchQuery } from '@nahstelle/contract';
 import type { Database } from '../platform/database';
-import { countMatches, readSearch, type Search } from './matches';
+import { countMatches } from './matches';
+import { readSearch, type Search } from './search';
 
 const RADII_KM = [10, 25, 50, 100, 200];
 

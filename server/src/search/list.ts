@@ -7,7 +7,8 @@ import { byTime, readCursor, toPage, type PageQuery } from '../platform/paging';
 import { postingCards } from '../postings/cards';
 import { distanceFrom, liesIn, ROUNDING_KM, type Circle } from './area';
 import { cover } from './cover';
-import { allOf, isMatch, listOf, rowsFor, scanPostings, selectTotal, type Search } from './matches';
+import { allOf, isMatch, listOf, rowsFor, scanPostings, selectTotal } from './matches';
+import type { Search } from './search';
 
 interface Order {
   /** `id`, and the `rank` that the list is sorted by. */
@@ -58,7 +59,7 @@ function nearest({ area: { box }, facets }: Search, { centre, radiusKm }: Circle
 }
 
 /** Past this many matches, going back through all postings by date fills a page sooner than sorting the matches does. */
-const FEW = 2500;
+const FEW = 1500;
 
 function newest(search: Search, page: PageQuery): Order {
   const { after = sql`true`, order } = byTime('newest', sql`rank`, sql`id`, page);

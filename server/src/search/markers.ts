@@ -5,7 +5,8 @@ import type { Database } from '../platform/database';
 import { GERMANY } from '../places';
 import { bounds, intersection, type Area } from './area';
 import { CELL_BITS } from './cover';
-import { isUnfiltered, rowsFor, scanSites, type Search } from './matches';
+import { isUnfiltered, rowsFor, scanSites } from './matches';
+import type { Search } from './search';
 
 export type MarkerRow = Geo & { count: number } & (
     { siteId: string; companyId: string; name: string; logoId: string | null } | { siteId: null }

@@ -1,49 +1,11 @@
-import type { SearchQuery } from '@nahstelle/contract';
+// `offset 0` keeps the planner from merging a subquery into the query around it, and so fixes the order of the scans.
 import { sql, type Param, type SQL } from 'drizzle-orm';
 import { rows, type Database } from '../platform/database';
 import { found } from '../platform/errors';
-import { geohashCell, resolveCentre, type Box } from '../places';
-import { intersection, liesIn, reachKm, type Area } from './area';
+import { liesIn, reachKm, type Area } from './area';
 import { cover, prefixesOf } from './cover';
-import { facetFilters, idFilters, trigramFilters, wordFilters } from './filters';
 import { preparedRows } from './prepared';
-
-/** What markers, list and count all look for. */
-export interface Search {
-  area: Area;
-  /** Conditions that a scan by geohash checks on its way. */
-  facets: SQL[];
-  /** Conditions with an index of their own, which then leads the scan. */
-  keys: SQL[];
-  /** How many were chosen; 0 for all. */
-  industries: number;
-  /** Few postings are likely to match. */
-  isNarrow: boolean;
-}
-
-/** Up to here, reading the words of every posting in the area is faster than asking the trigram index. */
-const SMALL_AREA_KM = 40;
-
-/** Less than a geohash can tell apart, more than a coordinate's rounding. */
-const HAIR_DEGREES = 1e-13;
-
-function pointsWithPrefix(geohash: string): Box {
-  const cell = geohashCell(geohash);
-  return { ...cell, east: cell.east - HAIR_DEGREES, north: cell.north - HAIR_DEGREES };
-}
-
-export function readSearch(query: SearchQuery, viewport?: Box): Search {
-  const centre = resolveCentre(query);
-  const prefix = query.geohash === undefined ? undefined : pointsWithPrefix(query.geohash);
-  const box = prefix && viewport ? intersection(prefix, viewport) : (prefix ?? viewport);
-  const area = { circle: centre && { centre, radiusKm: query.radiusKm }, box };
-  const isSmall = reachKm(area) <= SMALL_AREA_KM;
-  const words = isSmall ? wordFilters(query.q) : [];
-  const keys = [...idFilters(query), ...(isSmall ? [] : trigramFilters(query.q))];
-  const industries = query.industries?.length ?? 0;
-  const isNarrow = keys.length > 0 || (isSmall && words.length + industries > 0);
-  return { area, facets: [...facetFilters(query), ...words], keys, industries, isNarrow };
-}
+import type { Search } from './search';
 
 export const allOf = (conditions: SQL[]): SQL => (conditions.length ? sql.join(conditions, sql` and `) : sql`true`);
 
@@ -106,7 +68,7 @@ export function selectTotal(search: Search): SQL {
   return sql`select coalesce(sum(count), 0)::int as total from (${parts}) parts`;
 }
 
-/** A geohash scan has one good plan whatever its values, and is prepared. Words and ids need a plan of their own. */
+/** A geohash scan has one good plan whatever its values, and is prepared. Keys need a plan of their own. */
 export function rowsFor<T>(database: Database, search: Search, query: SQL): Promise<T[]> {
   return search.keys.length ? rows<T>(database.db, query) : preparedRows<T>(database, query);
 }

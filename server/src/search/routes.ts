@@ -2,7 +2,8 @@ import type { Handlers } from '../platform/handlers';
 import { findHints } from './hints';
 import { listMatches } from './list';
 import { findMarkers } from './markers';
-import { countMatches, readSearch } from './matches';
+import { countMatches } from './matches';
+import { readSearch } from './search';
 
 export const searchHandlers = {
   searchPostings: ({ query }, { database }) => listMatches(database, readSearch(query), query),
