@@ -83,7 +83,9 @@ test("the device's position leaves it rounded, and one abroad gives way to the p
 
   const paris = at(48.86, 2.35);
   await expect((await open('/map', paris)).getByText('You seem to be outside Germany')).toBeVisible();
-  await expect(place(await open('/map', { ...paris, as: await newCandidate(server) }))).toHaveText(/50667/);
+  const prague = at(50.08, 14.42);
+  await expect((await open('/map', prague)).getByText('You seem to be outside Germany')).toBeVisible();
+  await expect(place(await open('/map', { ...prague, as: await newCandidate(server) }))).toHaveText(/50667/);
 });
 
 test('after a pan, "Search this area" searches there, and "Back to my location" returns', async ({ server, open }) => {

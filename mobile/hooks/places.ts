@@ -1,5 +1,5 @@
 import type { Geo, PlaceSuggestion, PostcodePlace } from '@nahstelle/contract';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { call } from '@/services/api';
 import { queryClient } from '@/services/cache';
@@ -7,7 +7,7 @@ import { AppError, hasCode } from '@/services/errors';
 import { devicePosition } from '@/services/location';
 import { chooseCentre, useSearchStore, type Centre } from '@/stores/search';
 import { useRole } from '@/stores/session';
-import { coarse } from '@/utils/bounds';
+import { coarse, contains, GERMANY } from '@/utils/bounds';
 import { useAction, useApiQuery, type Action, type Loaded } from './api';
 import { useProfile } from './profile';
 import { useText } from './useText';
@@ -17,15 +17,24 @@ export type LocationFailure = 'denied' | 'unavailable' | 'abroad';
 async function locateDevice(): Promise<Centre | LocationFailure> {
   const position = await devicePosition({ exact: false });
   if ('failure' in position) return position.failure;
-  const geo = coarse(position.geo);
-  try {
-    return { geo, label: (await call('getNearestPlace', { query: geo }, { timeout: 3000 })).place, source: 'device' };
-  } catch (error) {
-    return hasCode(error, 'not_found', 'postcode_unknown') ? 'abroad' : { geo, label: '', source: 'device' };
-  }
+  return contains(GERMANY, position.geo) ? { geo: coarse(position.geo), label: '', source: 'device' } : 'abroad';
 }
 
 const positionQuery = { queryKey: ['position'], queryFn: locateDevice, staleTime: Infinity };
+
+function nearestPlace(geo: Geo): Promise<PostcodePlace | null> {
+  return call('getNearestPlace', { query: geo }).catch((error: unknown) => {
+    if (hasCode(error, 'not_found', 'postcode_unknown')) return null;
+    throw error;
+  });
+}
+
+const nearestQuery = (geo: Geo | undefined) =>
+  queryOptions({
+    queryKey: ['position', geo],
+    queryFn: geo ? () => nearestPlace(geo) : skipToken,
+    staleTime: Infinity,
+  });
 
 export interface SearchCentre {
   centre: Centre | undefined;
@@ -40,7 +49,8 @@ export interface SearchCentre {
 export function useSearchCentre({ askDevice }: { askDevice: boolean }): SearchCentre {
   const chosen = useSearchStore((search) => search.chosen);
   const lastTyped = useSearchStore((search) => search.lastTyped);
-  const position = useQuery({ ...positionQuery, enabled: askDevice }).data;
+  const located = useQuery({ ...positionQuery, enabled: askDevice }).data;
+  const position = useNearestPlace(typeof located === 'object' ? located.geo : undefined) === null ? 'abroad' : located;
   const profile = useProfile();
   const profilePending = useRole() === 'candidate' && profile.isPending;
   const { geo, postcode } = profile.data ?? {};
@@ -65,6 +75,9 @@ export function useLocateMe(): Action<void, void> {
     async () => {
       const position = await queryClient.fetchQuery({ ...positionQuery, staleTime: 0 });
       if (typeof position === 'string') throw new AppError('device', t(`map.location_${position}`));
+      // Offline, the position is taken at its word.
+      const place = await queryClient.fetchQuery(nearestQuery(position.geo)).catch(() => undefined);
+      if (place === null) throw new AppError('device', t('map.location_abroad'));
       chooseCentre(null);
     },
     { inForm: true }
@@ -81,12 +94,9 @@ export function useExactPosition(): Action<void, Geo> {
   });
 }
 
-export function useNearestPlace(geo: Geo | undefined): PostcodePlace | undefined {
-  return useApiQuery(
-    'getNearestPlace',
-    { query: geo ?? { lat: 0, lng: 0 } },
-    { enabled: Boolean(geo), staleTime: Infinity }
-  ).data;
+/** Null for a point abroad. Near the border only the server can tell, and the search does not wait for its word. */
+export function useNearestPlace(geo: Geo | undefined): PostcodePlace | null | undefined {
+  return useQuery(nearestQuery(geo)).data;
 }
 
 export function usePlaceSuggestions(q: string): Loaded<PlaceSuggestion[]> {

@@ -13,7 +13,7 @@ import { showNotice } from '@/services/toast';
 import { coveredScreens } from './coveredScreens';
 import { deferred } from './deferred';
 import { forRoles } from './forRoles';
-import { isShowing, navigationRef, openNotice } from './go';
+import { currentTab, isShowing, navigationRef, openNotice } from './go';
 import { linking } from './linking';
 import type { StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -52,10 +52,7 @@ function useNavigationTheme(): Theme {
 export function RootNavigator(): ReactNode {
   const wide = useIsWide();
   const [activeTab, setActiveTab] = useState<string>();
-  const followTab = (): void => {
-    const tabs = navigationRef.getRootState()?.routes[0]?.state;
-    setActiveTab(tabs?.routes[tabs.index ?? 0]?.name);
-  };
+  const followTab = (): void => setActiveTab(currentTab());
   return (
     <NavigationContainer
       ref={navigationRef}

@@ -40,6 +40,14 @@ export const go = {
   },
 };
 
+const tabOfScreen: Record<string, keyof TabParams> = { Application: 'Applications', Chat: 'Chats', Inquiries: 'Chats' };
+
+/** The tab that the open screen belongs to, else the one that it was opened from. */
+export function currentTab(): string | undefined {
+  const tabs = navigationRef.getRootState()?.routes[0]?.state;
+  return tabOfScreen[navigationRef.getCurrentRoute()?.name ?? ''] ?? tabs?.routes[tabs.index ?? 0]?.name;
+}
+
 type NoticeTarget = ['Chat' | 'Application', { id: string }] | ['Inquiries', undefined];
 
 function targetOf({ kind, conversationId, applicationId }: Notice): NoticeTarget {

@@ -1,6 +1,6 @@
 import type { RouteName } from '@nahstelle/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type DehydratedState, type Query, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type DehydratedState, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -85,6 +85,14 @@ function newestOfEachRoute(queries: DehydratedState['queries']): DehydratedState
   );
 }
 
+const STORED_PAGES = 3;
+
+/** Of a long list only the start is stored: each page is written at every change, and fetched again at every start. */
+function firstPages(data: unknown): unknown {
+  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
+  return pages ? { pages: pages.slice(0, STORED_PAGES), pageParams: pageParams?.slice(0, STORED_PAGES) } : data;
+}
+
 const persister = createAsyncStoragePersister({
   storage: privateStorage,
   key: 'cache',
@@ -94,7 +102,14 @@ const persister = createAsyncStoragePersister({
     const own = client.buster === owner() ? client.clientState.queries : [];
     const settled = newestOfEachRoute(own).map((query) => ({
       ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+      state: {
+        ...query.state,
+        data: firstPages(query.state.data),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+        isInvalidated: true,
+      },
     }));
     return JSON.stringify({ ...client, clientState: { mutations: [], queries: settled } });
   },

@@ -16,6 +16,10 @@ export function boundsAround(points: Geo[], marginKm: number): Bounds {
   return [Math.min(...lngs) - dLng, Math.min(...lats) - dLat, Math.max(...lngs) + dLng, north + dLat];
 }
 
+export function contains([west, south, east, north]: Bounds, { lat, lng }: Geo): boolean {
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
 export function middleOf([west, south, east, north]: Bounds): Geo {
   return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }
