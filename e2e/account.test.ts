@@ -1,7 +1,7 @@
 import { CODE, mailed, TOKEN } from '../server/src/testing/mailbox';
 import { newApplication, signUp } from '../server/src/testing/people';
 import { expect, test } from './support/fixtures';
-import { button, dialog, field, sendDialog, shown, signIn } from './support/forms';
+import { button, dialog, field, sendDialog, shown, signIn } from './support/controls';
 import { inspect } from './support/inspect';
 
 const email = 'lena.beispiel@example.org';

@@ -2,7 +2,7 @@ import { startLetterService } from '../server/src/testing/letter-service';
 import { newCandidate, newRecruiter, publish } from '../server/src/testing/people';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { button, dialog, part, press, text } from './support/tracking';
+import { button, dialog, part, press, text } from './support/controls';
 
 async function readyToApply(server: { url: string }) {
   const [recruiter, candidate] = await Promise.all([newRecruiter(server), newCandidate(server)]);

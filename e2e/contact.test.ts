@@ -1,7 +1,7 @@
 import { newApplication, newCandidate, newRecruiter } from '../server/src/testing/people';
 import { desktop, expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { openTab, part, press, text } from './support/tracking';
+import { openTab, part, press, text } from './support/controls';
 
 test('check 9, search visibility: a candidate appears once the toggle is on, by initials only', async ({
   server,

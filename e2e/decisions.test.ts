@@ -3,7 +3,7 @@ import { newColleague } from '../server/src/testing/mailbox';
 import { advance, applyTo, newApplication, newCandidate, newRecruiter, publish } from '../server/src/testing/people';
 import { desktop, expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { button, dialog, part, press, text } from './support/tracking';
+import { button, dialog, part, press, text } from './support/controls';
 
 test('check 8, withdraw: an offer becomes withdrawn, and the recruiter can no longer change it', async ({
   server,

@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { advance, newApplication } from '../server/src/testing/people';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { dialog, invite, openTab, part, press, text } from './support/tracking';
+import { dialog, openTab, part, press, text } from './support/controls';
+import { invite } from './support/interviews';
 
 test('check 6, status update: an invitation with two slots reaches Home within 10 s', async ({ server, open }) => {
   const { recruiter, candidate, application } = await newApplication(server);

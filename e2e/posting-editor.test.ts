@@ -1,7 +1,7 @@
 import { newColleague } from '../server/src/testing/mailbox';
 import { newRecruiter, postingFields, publish } from '../server/src/testing/people';
 import { desktop, expect, test } from './support/fixtures';
-import { button, dialog, field, fillIn, sendDialog, shown } from './support/forms';
+import { button, dialog, field, fillIn, sendDialog, shown } from './support/controls';
 import { inspect } from './support/inspect';
 
 const ADDRESS = 'Address of the workplace';

@@ -1,6 +1,6 @@
 import { applyTo, newCandidate, newRecruiter, PASSWORD, publish } from '../server/src/testing/people';
 import { expect, test } from './support/fixtures';
-import { button, dialog, field, fillIn, sendDialog, shown, signIn } from './support/forms';
+import { button, dialog, field, fillIn, sendDialog, shown, signIn } from './support/controls';
 import { inspect } from './support/inspect';
 import { sheetReady } from './support/map';
 

@@ -4,7 +4,7 @@ import { limits } from '@nahstelle/contract';
 import sharp from 'sharp';
 import { PDF, signUp } from '../server/src/testing/people';
 import { expect, test } from './support/fixtures';
-import { button, dialog, field, fillIn, pickFile, sendDialog, shown } from './support/forms';
+import { button, dialog, field, fillIn, pickFile, sendDialog, shown } from './support/controls';
 import { inspect } from './support/inspect';
 
 test('the profile fills up part by part, and a dialog keeps what was typed', async ({ server, open }) => {

@@ -3,7 +3,7 @@ import { approveCompany } from '../server/src/moderation/companies';
 import { CODE, mailed, newColleague, TOKEN } from '../server/src/testing/mailbox';
 import { newApplication, newRecruiter, PASSWORD, publish } from '../server/src/testing/people';
 import { desktop, expect, test } from './support/fixtures';
-import { button, dialog, field, fillIn, pickFile, sendDialog, shown } from './support/forms';
+import { button, dialog, field, fillIn, pickFile, sendDialog, shown } from './support/controls';
 import { inspect } from './support/inspect';
 
 test('an invited recruiter publishes and removes the first, and nothing is stranded', async ({ server, open }) => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { PASSWORD, PDF } from '../server/src/testing/people';
 import { expect, german, test } from './support/fixtures';
-import { button, field, fillIn, pickFile, sendDialog, shown } from './support/forms';
+import { button, field, fillIn, pickFile, sendDialog, shown } from './support/controls';
 import { inspect } from './support/inspect';
 import { sheetReady } from './support/map';
 

@@ -3,7 +3,8 @@ import { applyTo, newCandidate, newRecruiter, publish } from '../server/src/test
 import type { TestServer } from '../server/src/testing/running';
 import { desktop, expect, german, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { dayIn, dialog, openTab, part, press, text } from './support/tracking';
+import { dialog, openTab, part, press, text } from './support/controls';
+import { dayIn } from './support/interviews';
 
 const towns = ['50667 Köln', '53111 Bonn', '40213 Düsseldorf', '52062 Aachen', '51373 Leverkusen'];
 const firstNames = ['Ali', 'Mia', 'Jörg', 'Zeynep', 'Noah', 'Emma', 'Luca', 'Sofia', 'Maximilian-Alexander', 'Hanna'];

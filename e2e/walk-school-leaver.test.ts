@@ -2,7 +2,8 @@ import { newRecruiter, PASSWORD, PDF, publish } from '../server/src/testing/peop
 import { expect, german, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { sheetReady } from './support/map';
-import { button, dayIn, dialog, invite, openTab, part, press, text } from './support/tracking';
+import { button, dialog, openTab, part, press, text } from './support/controls';
+import { dayIn, invite } from './support/interviews';
 
 test('a school leaver on a narrow phone gets from first launch to an accepted offer', async ({ server, open }) => {
   const recruiter = await newRecruiter(server);

@@ -26,7 +26,7 @@ import {
   tapMarker,
   until,
 } from '@/testing';
-import { mailed, TOKEN } from '../../../server/src/testing/mailbox';
+import { mailed, TOKEN } from '../../server/src/testing/mailbox';
 
 test('marker, posting, company, another posting, and back', async () => {
   const recruiter = await newRecruiter(server, { name: 'Probewerft' });

@@ -18,7 +18,7 @@ import {
   t,
   until,
 } from '@/testing';
-import { connect } from '../../../server/src/testing/socket';
+import { connect } from '../../server/src/testing/socket';
 
 test('a chat shows unread counts, typing and attachments, and is read only while in front', async () => {
   const { recruiter, candidate, application } = await newApplication(server);

@@ -18,8 +18,8 @@ import {
   t,
   until,
 } from '@/testing';
-import { Client } from '../../../server/src/testing/client';
-import { CODE, mailed, TOKEN } from '../../../server/src/testing/mailbox';
+import { Client } from '../../server/src/testing/client';
+import { CODE, mailed, TOKEN } from '../../server/src/testing/mailbox';
 
 test('from Welcome to a new account and a confirmed address', async () => {
   await openApp();

@@ -9,7 +9,13 @@ export const field = (scope: Scope, name: string) => scope.getByRole('textbox', 
 export const shown = (scope: Scope, text: string | RegExp) =>
   scope.getByText(text, { exact: true }).filter({ visible: true });
 
+/** Like `shown`, for part of a text. */
+export const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true });
+export const part = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 export const dialog = (page: Page) => page.getByRole('dialog');
+
+export const press = (scope: Scope, name: string | RegExp) => button(scope, name).click();
+export const openTab = (page: Page, name: string) => page.getByRole('navigation').getByRole('tab', { name }).click();
 
 export async function fillIn(scope: Scope, values: Record<string, string>): Promise<void> {
   for (const [name, value] of Object.entries(values)) await field(scope, name).fill(value);
