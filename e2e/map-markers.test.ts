@@ -13,8 +13,11 @@ test('firms at one address: a cluster zooms to fit, and the one that cannot spli
   await publish(await newRecruiter(server), { address: 'Musterweg 1, 50672 Köln' });
   const page = await open('/map', await locatedAt(server));
   await sheetReady(page);
+  const card = page.getByRole('button', { name: /^Lehre bei/ }).first();
+  const unlit = await card.evaluate((element) => getComputedStyle(element).borderColor);
   await markers(page, 'Several companies, 4 postings').click();
   await expect(markers(page, 'Musterholz')).toBeInViewport();
+  await expect(card).toHaveCSS('border-color', unlit);
   await markers(page, 'Several companies, 3 postings').click();
 
   await expect(page.getByRole('heading', { name: '3 companies here' })).toBeVisible();

@@ -55,6 +55,7 @@ test('postcodes and towns are read as typed, and an unknown one moves nothing', 
     ['KOLN', 'Köln'],
     ['50667 Köln', '50667 Köln'],
     ['Bad Honnef', 'Bad Honnef'],
+    ['Berlin', 'Berlin'],
   ]) {
     await place(page).click();
     await typePlace(page, typed);

@@ -113,17 +113,12 @@ export function useResolvePlace(): Action<string, PlaceSuggestion> {
   return useAction(
     async (typed) => {
       if (/\d/.test(typed)) return { ...(await call('getPostcode', { params: { code: typed } })), region: '' };
-      const [best, ...others] = (await call('suggestPlaces', { query: { q: typed } })).items;
+      const { items, isAmbiguous } = await call('suggestPlaces', { query: { q: typed } });
+      const [best] = items;
       if (!best) throw new AppError('not_found', t('map.placeUnknown'));
-      if (others.some(({ place, postcode }) => !postcode && isNamesake(place, best.place)))
-        throw new AppError('invalid_input', t('map.placeAmbiguous'));
+      if (isAmbiguous) throw new AppError('invalid_input', t('map.placeAmbiguous'));
       return best;
     },
     { inForm: true }
   );
-}
-
-/** "Neustadt an der Weinstraße" and "Neustadt in Holstein" are both called Neustadt. */
-function isNamesake(a: string, b: string): boolean {
-  return a.split(/[\s(/]/)[0] === b.split(/[\s(/]/)[0];
 }

@@ -21,7 +21,9 @@ export const searchRoutes = {
     summary: 'Postcodes and towns for what was typed, best first',
     access: 'public',
     query: z.object({ q: filledText(limits.query) }),
-    reply: page(placeSuggestion),
+    reply: page(placeSuggestion).extend({
+      isAmbiguous: z.boolean().describe('Several towns have this name, and none is far larger than the rest'),
+    }),
   },
   getNearestPlace: {
     method: 'GET',

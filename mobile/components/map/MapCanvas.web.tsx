@@ -35,7 +35,11 @@ function Pin({
   const [pin] = useState(() =>
     L.marker([lat, lng], { icon: L.divIcon({ html: face, className: '', iconSize: [MARKER_SIZE, MARKER_SIZE] }) })
   );
-  const press = useEffectEvent(() => onPress(members));
+  const press = useEffectEvent(() => {
+    // A cluster that splits under the pointer never reports that it was left.
+    pointAt([]);
+    onPress(members);
+  });
   const point = useEffectEvent(() => pointAt(members.filter(isSite).map(({ siteId }) => siteId)));
 
   useLayoutEffect(() => {
@@ -76,6 +80,7 @@ export function MapCanvas({
     let panned = false;
     const handlers: L.LeafletEventHandlerFnMap = {
       click: onBackgroundPress,
+      zoomstart: () => pointAt([]),
       dragstart: () => (panned = true),
       keydown: ({ originalEvent }) => (panned = originalEvent.key.startsWith('Arrow')),
       moveend: () => {

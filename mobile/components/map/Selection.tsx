@@ -16,7 +16,7 @@ import { go } from '@/navigation/go';
 import { clearMapFocus, useMapFocus, type SiteMarker } from '@/stores/mapFocus';
 import type { ScrollComponent } from './Results';
 
-const heading = { paddingLeft: sizes.gutter, paddingRight: 8, minHeight: 56 };
+const heading = { paddingLeft: sizes.gutter, paddingRight: 8, minHeight: 60 };
 
 function SiteLine({ site, detail }: { site: SiteMarker; detail: string }): ReactNode {
   return (

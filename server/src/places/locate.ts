@@ -7,7 +7,7 @@ import { parseAddress, type TypedAddress } from './parse-address';
 import { nearestOf } from './postcodes';
 import { streetKey, tidyStreet } from './street';
 import { findPostcode, townsOfPostcode, type Place } from './table';
-import { bestPlacesCalled, isOtherTown, placeInPostcode } from './towns';
+import { bestPlacesCalled, inSeveralTowns, isOtherTown, placeInPostcode } from './towns';
 
 export interface Located extends LocatedAddress {
   /** The same for every spelling of one address. */
@@ -53,8 +53,7 @@ function byTown(typedTown: string | undefined, unknownPostcode: string | undefin
       first.town.postcodes.flatMap((code) => findPostcode(code) ?? [])
     );
   if (!typedTown || !first || !nearest) throw invalid('address', 'address_unknown');
-  if (places.some(({ town }) => town !== first.town))
-    throw invalid('address', 'address_ambiguous', { typed: typedTown });
+  if (inSeveralTowns(places)) throw invalid('address', 'address_ambiguous', { typed: typedTown });
   const { town, geo } = first;
   // A town with one postcode leaves no doubt about it, so the site is the same with and without.
   if (town.postcodes.length === 1 && !unknownPostcode) return byPostcode(nearest, town.name);

@@ -107,3 +107,13 @@ describe('the bundled table', () => {
     expect(readPublicData('postcodes-reference.csv').filter((row) => !nearestPostcode(geoOf(row)))).toEqual([]);
   });
 });
+
+test('a city is meant by its name, and only a name that similar towns share asks for a choice', async () => {
+  const ask = (q: string) => guest.ok('suggestPlaces', { query: { q } });
+  for (const { name } of listTowns().filter(({ population }) => population >= 150_000)) {
+    const { items, isAmbiguous } = await ask(name);
+    // These two share their name with towns of over 10,000.
+    expect([items[0].place, isAmbiguous]).toEqual([name, ['Münster', 'Hagen'].includes(name)]);
+  }
+  for (const name of ['Neustadt', 'Frankfurt']) expect((await ask(name)).isAmbiguous, name).toBe(true);
+});

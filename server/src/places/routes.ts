@@ -2,6 +2,7 @@ import { ApiError } from '../platform/errors';
 import type { Handlers } from '../platform/handlers';
 import { nearestPostcode } from './postcodes';
 import { suggestPlaces } from './suggest';
+import { bestPlacesCalled, inSeveralTowns } from './towns';
 import { findPostcode } from './table';
 
 export const placeHandlers = {
@@ -12,7 +13,7 @@ export const placeHandlers = {
   },
 
   suggestPlaces({ query }) {
-    return { items: suggestPlaces(query.q), nextCursor: null };
+    return { items: suggestPlaces(query.q), nextCursor: null, isAmbiguous: inSeveralTowns(bestPlacesCalled(query.q)) };
   },
 
   getNearestPlace({ query }) {

@@ -32,6 +32,8 @@ export function bestPlacesCalled(typed: string): Place[] {
   return fitting;
 }
 
+export const inSeveralTowns = (places: Place[]): boolean => new Set(places.map(({ town }) => town)).size > 1;
+
 /** The place of that name in the postcode's area, if there is one. */
 export function placeInPostcode(typed: string, { postcode }: PostcodePlace): Place | undefined {
   return placesCalled(typed).find(({ town }) => town.postcodes.includes(postcode));
