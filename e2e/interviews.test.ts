@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
+import { DAY } from '../server/src/platform/clock';
 import { advance, newApplication } from '../server/src/testing/people';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { dialog, openTab, part, press, text } from './support/controls';
-import { invite } from './support/interviews';
+import { dayIn, invite } from './support/interviews';
 
 test('check 6, status update: an invitation with two slots reaches Home within 10 s', async ({ server, open }) => {
   const { recruiter, candidate, application } = await newApplication(server);
@@ -102,4 +103,34 @@ test('clock change: 10:00 in Berlin on 28 March 2027 is 09:00 BST in London', as
   expect(await readFile(await download.path(), 'utf8')).toContain('DTSTART:20270328T080000Z');
   const { interviews } = await candidate.ok('getApplication', { id });
   expect(interviews).toMatchObject([{ chosenStart: '2027-03-28T08:00:00.000Z' }]);
+});
+
+test('no dead ends: lapsed slots pass the turn, and an offer past its date can still be accepted', async ({
+  server,
+  open,
+}) => {
+  const {
+    recruiter,
+    candidate,
+    application: { id },
+  } = await newApplication(server);
+  await invite(recruiter, id);
+  const [hers, his] = [
+    await open(`/applications/${id}`, { as: candidate }),
+    await open(`/applications/${id}`, { as: recruiter }),
+  ];
+  await expect(text(hers, 'Confirm slot')).toBeVisible();
+  server.clock.advance(4 * DAY);
+  await server.runJobs();
+  await expect(text(hers, /^All slots have passed$/)).toBeVisible();
+  await expect(text(hers, 'Confirm slot')).toBeHidden();
+  await expect(part(his, 'status')).toContainText('No slot is set. Please propose new ones.');
+
+  await recruiter.ok('moveApplication', { id, body: { status: 'offer', offer: { answerBy: dayIn(6) } } });
+  server.clock.advance(4 * DAY);
+  await server.runJobs();
+  await expect(text(hers, /^The answer date has passed, and the offer stays open$/)).toBeVisible();
+  await press(hers, 'Accept offer');
+  await press(dialog(hers), 'Accept');
+  await expect(part(his, 'status')).toContainText('has accepted');
 });

@@ -68,7 +68,7 @@ export function Screen({
     >
       {!(isTab && wide) && (
         <View style={[!wide && styles.header, { paddingTop: top }]}>
-          <Row style={[centred, styles.headerRow, wide && { paddingTop: 16 }]}>
+          <Row style={[centred, styles.headerRow, wide && { paddingTop: 16, paddingBottom: 8 }]}>
             <View style={styles.side}>
               {!isTab && <IconButton icon="arrow-back" label={t('common.back')} onPress={go.back} />}
             </View>
