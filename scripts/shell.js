@@ -11,19 +11,19 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
 export const expoEnv = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /**
- * Runs Node with these arguments, and throws if it fails.
+ * Runs Node with these arguments, and shows what it printed only if it fails.
  * @param {string[]} args
  * @param {{ cwd?: string, env?: Record<string, string | undefined> }} [options]
  * @returns {void}
  */
 export function node(args, { cwd = root, env } = {}) {
-  // Standard output goes to standard error, where `npm pack` does not take it for a file name.
-  const { status } = spawnSync(process.execPath, args, {
+  const { status, stdout, stderr } = spawnSync(process.execPath, args, {
     cwd,
     env: { ...process.env, ...env },
-    stdio: ['ignore', 2, 2],
+    stdio: ['ignore', 'pipe', 'pipe'],
+    maxBuffer: Infinity,
   });
-  if (status !== 0) throw new Error(`Failed: node ${args.join(' ')}`);
+  if (status !== 0) throw new Error(`Failed: node ${args.join(' ')}\n${stdout}${stderr}`);
 }
 
 /**
