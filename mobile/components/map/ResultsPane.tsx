@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { useDeferredValue, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Layer } from '@/components/ui/Layout';
 import { useHasSelection } from '@/stores/mapFocus';
@@ -8,15 +8,17 @@ import { Selection } from './Selection';
 /** The results, and over them whatever was tapped on the map. The results keep their scroll position meanwhile. */
 export function ResultsPane(props: ComponentProps<typeof Results>): ReactNode {
   const selecting = useHasSelection();
+  // A selection's heading shows at once; exchanging the lists takes longer.
+  const listed = useDeferredValue(selecting) && selecting;
   return (
     <View style={{ flex: 1 }}>
       {/* A bottom sheet follows one scroll view only, so there the two take turns. */}
-      {!(selecting && props.ScrollComponent) && (
+      {!(listed && props.ScrollComponent) && (
         <Layer hidden={selecting}>
           <Results {...props} />
         </Layer>
       )}
-      {selecting && <Selection query={props.query} ScrollComponent={props.ScrollComponent} />}
+      {selecting && <Selection listed={listed} query={props.query} ScrollComponent={props.ScrollComponent} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import type { SearchParams } from '@nahstelle/contract';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { clearMapFocus, useHasSelection } from '@/stores/mapFocus';
@@ -17,7 +17,11 @@ export interface ResultsSheetProps {
   onSettle?: () => void;
 }
 
-export function ResultsSheet({ mapHeight, onSettle, ...results }: ResultsSheetProps): ReactNode {
+export const ResultsSheet = memo(function ResultsSheet({
+  mapHeight,
+  onSettle,
+  ...results
+}: ResultsSheetProps): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   const ScrollComponent = useBottomSheetScrollableCreator();
   const selecting = useHasSelection();
@@ -55,4 +59,4 @@ export function ResultsSheet({ mapHeight, onSettle, ...results }: ResultsSheetPr
       </BottomSheet>
     </GestureHandlerRootView>
   );
-}
+});

@@ -44,15 +44,14 @@ function StackedSite({ item }: { item: SiteMarker }): ReactNode {
   );
 }
 
-function SitePostings({
-  site,
-  query,
-  ScrollComponent,
-}: {
-  site: SiteMarker;
+interface SelectionProps {
   query: SearchParams;
+  /** Without it, only the heading shows. */
+  listed: boolean;
   ScrollComponent: ScrollComponent;
-}): ReactNode {
+}
+
+function SitePostings({ site, query, listed, ScrollComponent }: SelectionProps & { site: SiteMarker }): ReactNode {
   const { t } = useText();
   const list = usePostingsOf({ ...query, siteId: site.siteId });
   return (
@@ -72,31 +71,28 @@ function SitePostings({
           onPress={() => useMapFocus.setState({ selected: null })}
         />
       </Row>
-      <PagedList
-        list={list}
-        Item={PostingCard}
-        empty={<Text tone="quiet">{t('map.nothingHere')}</Text>}
-        ScrollComponent={ScrollComponent}
-      />
+      {listed && (
+        <PagedList
+          list={list}
+          Item={PostingCard}
+          empty={<Text tone="quiet">{t('map.nothingHere')}</Text>}
+          ScrollComponent={ScrollComponent}
+        />
+      )}
     </>
   );
 }
 
 /** The tapped company and its postings, or the companies that share the tapped spot. */
-export function Selection({
-  query,
-  ScrollComponent,
-}: {
-  query: SearchParams;
-  ScrollComponent?: ScrollComponent;
-}): ReactNode {
+export function Selection(props: SelectionProps): ReactNode {
   const { t } = useText();
+  const { listed, ScrollComponent } = props;
   const selected = useMapFocus((focus) => focus.selected);
   const stack = useMapFocus((focus) => focus.stack) ?? [];
   return (
     <Column gap={4} grow>
       {selected ? (
-        <SitePostings key={selected.siteId} site={selected} query={query} ScrollComponent={ScrollComponent} />
+        <SitePostings key={selected.siteId} site={selected} {...props} />
       ) : (
         <>
           <Row spread style={heading}>
@@ -105,11 +101,13 @@ export function Selection({
             </Text>
             <IconButton plain icon="close" label={t('map.closeSelection')} onPress={clearMapFocus} />
           </Row>
-          <PagedList
-            list={listOf(stack.map((site) => ({ ...site, id: site.siteId })))}
-            Item={StackedSite}
-            ScrollComponent={ScrollComponent}
-          />
+          {listed && (
+            <PagedList
+              list={listOf(stack.map((site) => ({ ...site, id: site.siteId })))}
+              Item={StackedSite}
+              ScrollComponent={ScrollComponent}
+            />
+          )}
         </>
       )}
     </Column>

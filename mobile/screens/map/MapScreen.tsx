@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MapSheet } from '@/components/map/MapSheet';
 import { Results } from '@/components/map/Results';
@@ -28,7 +28,10 @@ export function MapScreen(): ReactNode {
   const where = useSearchCentre({ askDevice: true });
   const query = useSearchParams(where.centre);
   const impatient = useDebounced(true, PATIENCE_MS, false);
-  const search = { query, enabled: !where.waiting || impatient };
+  const enabled = !where.waiting || impatient;
+  const search = useMemo(() => ({ query, enabled }), [query, enabled]);
+  // On a slow phone the markers come first, and the cards a moment later.
+  const listed = useDeferredValue(search, { query, enabled: false });
   const [listShown, setListShown] = useState(false);
   const [height, setHeight] = useState(0);
   const toList = useMemo(
@@ -47,7 +50,7 @@ export function MapScreen(): ReactNode {
           <View style={styles.bar}>
             <SearchBar {...where} />
           </View>
-          <ResultsPane {...search} sortable />
+          <ResultsPane {...listed} sortable />
         </View>
         <SearchMap {...search} centre={where.centre} hasHome={where.hasHome} />
       </View>
@@ -67,7 +70,7 @@ export function MapScreen(): ReactNode {
         {mapAvailable && height > 0 && (
           <Layer hidden={listShown}>
             <SearchMap {...search} centre={where.centre} hasHome={where.hasHome} mapHeight={height} />
-            <MapSheet {...search} mapHeight={height} action={toList} />
+            <MapSheet {...listed} mapHeight={height} action={toList} />
           </Layer>
         )}
         {(listShown || !mapAvailable) && (
@@ -76,7 +79,7 @@ export function MapScreen(): ReactNode {
               <TypeChips />
               {!mapAvailable && <Banner text={t('map.noKey')} />}
             </Column>
-            <Results {...search} sortable action={mapAvailable && toMap} />
+            <Results {...listed} sortable action={mapAvailable && toMap} />
           </>
         )}
       </View>
