@@ -2,7 +2,6 @@ import {
   appLinks,
   distanceKm,
   type Geo,
-  type Page,
   type RouteName,
   type OwnPosting,
   type Posting,
@@ -11,10 +10,10 @@ import {
   type PostingSummary,
   type Sent,
 } from '@nahstelle/contract';
-import type { InfiniteData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { call } from '@/services/api';
 import { queryClient, refresh } from '@/services/cache';
+import { findLoaded } from '@/services/loadedLists';
 import { shareLink } from '@/services/share';
 import { showSuccess } from '@/services/toast';
 import { serverUrl } from '@/constants/config';
@@ -41,16 +40,7 @@ const postingLists: RouteName[] = ['searchPostings', 'listSavedPostings', 'listO
 
 /** A posting from a list that is already loaded, so that a page opens at once with what its card knew. */
 export function useListedPosting(field: 'id' | 'companyId', value: string): PostingSummary | undefined {
-  return useMemo(
-    () =>
-      postingLists
-        .flatMap((name) => queryClient.getQueryCache().findAll({ queryKey: [name] }))
-        .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-        .flatMap(({ state }) => (state.data as InfiniteData<Page<PostingSummary>> | undefined)?.pages ?? [])
-        .flatMap(({ items }) => items)
-        .find((posting) => posting[field] === value),
-    [field, value]
-  );
+  return useMemo(() => findLoaded<PostingSummary>(postingLists, (posting) => posting[field] === value), [field, value]);
 }
 
 /** Kilometres from where the candidate searches, if that is known. */

@@ -1,8 +1,7 @@
-import type { Page, RouteName } from '@nahstelle/contract';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { RouteName } from '@nahstelle/contract';
 import { useMemo } from 'react';
-import { queryClient } from '@/services/cache';
 import { hasCode } from '@/services/errors';
+import { findLoaded } from '@/services/loadedLists';
 
 /** A record or, while it loads, its row in the list that led to it, so that its page never opens blank. */
 export function useListed<T extends { id: string }>(
@@ -10,16 +9,6 @@ export function useListed<T extends { id: string }>(
   id: string,
   { data, error }: { data: T | undefined; error: Error | null }
 ): T | undefined {
-  const row = useMemo(
-    () =>
-      queryClient
-        .getQueryCache()
-        .findAll({ queryKey: [list] })
-        .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-        .flatMap(({ state }) => (state.data as InfiniteData<Page<T>> | undefined)?.pages ?? [])
-        .flatMap(({ items }) => items)
-        .find((item) => item.id === id),
-    [list, id]
-  );
+  const row = useMemo(() => findLoaded<T>([list], (item) => item.id === id), [list, id]);
   return hasCode(error, 'not_found', 'forbidden') ? undefined : (data ?? row);
 }

@@ -34,7 +34,7 @@ export function useLeaflet({
     const element = container.current;
     if (!element) return;
     let created: L.Map | undefined;
-    // A screen under another one has no size. Ignoring that keeps its camera.
+    // Leaflet cannot fit an area into a container that has no size yet.
     const observer = new ResizeObserver(() => {
       if (!element.clientWidth || !element.clientHeight) return;
       if (created) return void created.invalidateSize();
